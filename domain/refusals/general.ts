@@ -1,0 +1,35 @@
+export const generalRefusals = {
+  invalid: [400, 'Some fields need correcting.'],
+  unauthorized: [401, 'Sign in again.'],
+  session_replaced: [401, 'This number is now signed in on another phone.'],
+  forbidden: [403, 'Your account may not do this.'],
+  not_found: [404, 'Not found.'],
+  too_large: [413, 'The request is too large.'],
+  too_many_requests: [429, 'Too many tries. Wait a little and try again.'],
+  server_error: [500, 'Something went wrong on our side. Try again.'],
+  unavailable: [503, 'The service cannot reach its database just now. Try again.'],
+} as const;
+
+export const generalCauses = {
+  required: 'This is required.',
+  invalid: 'This is not a valid value.',
+  too_long: 'This is too long.',
+  too_small: 'This is too small.',
+  too_large: 'This is too large.',
+  not_a_number: 'Enter a number.',
+  not_whole: 'Enter a whole number.',
+  ambiguous_comma: 'The comma is unclear. Use a dot for decimals.',
+  too_many_decimals: 'There are too many digits after the dot.',
+  not_four_digits: 'Enter four digits.',
+  not_six_digits: 'Enter six digits.',
+  not_a_phone: 'Enter an Indian phone number of ten digits.',
+  not_a_mobile: 'This is not a mobile number. A landline cannot receive the code.',
+  not_a_monday: 'A week starts on a Monday.',
+  not_tens_of_paise: 'Use a multiple of 10 paise.',
+  not_coordinates: 'Enter latitude and longitude, such as 24.9996, 88.1455.',
+  link_without_coordinates: 'This link holds no coordinates. Open it and copy the coordinates of the pin.',
+  swapped_coordinates:
+    'Latitude and longitude are swapped. In Malda latitude is about 25, longitude about 88.',
+  outside_service_area: 'This point is outside the Malda service area.',
+  not_a_route: 'The route must run from the pickup to the drop, inside the service area.',
+} as const;

@@ -1,0 +1,3 @@
+export const moneyRefusals = {} as const;
+
+export const moneyCauses = {} as const;

@@ -1,0 +1,3 @@
+export const supportRefusals = {} as const;
+
+export const supportCauses = {} as const;

@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, include: string[]) => ({ extends: true as const, test: { name, include } });
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+  test: {
+    testTimeout: 180_000,
+    hookTimeout: 120_000,
+    projects: [
+      project('domain', ['domain/**/*.spec.ts']),
+      project('backend', ['backend/**/*.spec.ts']),
+      // Files named *.test.ts(x) under mobile/ need React Native and run in Jest.
+      project('mobile', ['mobile/**/*.spec.ts']),
+      project('simulation', ['simulation/**/*.spec.ts']),
+    ],
+  },
+});
