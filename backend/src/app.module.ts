@@ -1,0 +1,28 @@
+import { Module } from '@nestjs/common';
+import { AccountsModule } from './accounts/accounts.module.ts';
+import { AuthModule } from './auth/auth.module.ts';
+import { DeletionModule } from './deletion/deletion.module.ts';
+import { DocumentsModule } from './documents/documents.module.ts';
+import { EarningsModule } from './earnings/earnings.module.ts';
+import { IncentivesModule } from './incentives/incentives.module.ts';
+import { PayoutsModule } from './payouts/payouts.module.ts';
+import { RealtimeModule } from './realtime/realtime.module.ts';
+import { SettingsModule } from './settings/settings.module.ts';
+import { SupportModule } from './support/support.module.ts';
+
+@Module({
+  imports: [
+    // First, because the first gateway's options make the socket server.
+    RealtimeModule,
+    AuthModule,
+    AccountsModule,
+    DocumentsModule,
+    SettingsModule,
+    EarningsModule,
+    IncentivesModule,
+    PayoutsModule,
+    SupportModule,
+    DeletionModule,
+  ],
+})
+export class AppModule {}

@@ -1,0 +1,48 @@
+import 'reflect-metadata';
+import { Module, type LoggerService } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import { AppModule } from './app.module.ts';
+import { Clock } from './common/clock.ts';
+import { CommonModule } from './common/common.module.ts';
+import { RefusalFilter } from './common/refusal.filter.ts';
+import { validationPipe } from './common/validation.ts';
+import type { Config } from './config/config.ts';
+import type { Database } from './database/database.ts';
+import { DemoModule } from './demo/demo.module.ts';
+import { HealthController } from './health.controller.ts';
+
+@Module({ controllers: [HealthController] })
+class RootModule {}
+
+export async function createApp(parts: {
+  config: Config;
+  database: Database;
+  clock?: Clock;
+  logger?: LoggerService;
+}): Promise<NestExpressApplication> {
+  const { config, database, clock = new Clock(), logger } = parts;
+  const imports = [
+    CommonModule.with(config, database, clock),
+    AppModule,
+    ...(config.mode === 'demo' ? [DemoModule] : []),
+  ];
+  const app = await NestFactory.create<NestExpressApplication>(
+    { module: RootModule, imports },
+    new ExpressAdapter(),
+    {
+      logger: logger ?? ['error', 'warn'],
+      bodyParser: false,
+      abortOnError: false,
+      forceCloseConnections: true,
+    },
+  );
+  app.set('etag', false);
+  app.setGlobalPrefix('api');
+  app.useBodyParser('json', { limit: '200kb' });
+  app.useGlobalPipes(validationPipe);
+  app.useGlobalFilters(new RefusalFilter());
+  app.useWebSocketAdapter(new IoAdapter(app));
+  return app;
+}
