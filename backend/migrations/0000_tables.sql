@@ -224,7 +224,7 @@ CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btr
 CREATE UNIQUE INDEX "one_pending_offer_a_partner" ON "offers" USING btree ("partner_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "missed_offers" ON "offers" USING btree ("partner_id") WHERE missed;--> statement-breakpoint
 CREATE INDEX "offers_order_id_index" ON "offers" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "ledger_partner_id_week_start_index" ON "ledger" USING btree ("partner_id","week_start");--> statement-breakpoint
+CREATE INDEX "ledger_partner_id_week_start_line_index" ON "ledger" USING btree ("partner_id","week_start","line");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_winner_an_order" ON "assignments" USING btree ("order_id") WHERE outcome is distinct from 'released';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_order_a_partner" ON "assignments" USING btree ("partner_id") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "assignments_order_id_partner_id_index" ON "assignments" USING btree ("order_id","partner_id");--> statement-breakpoint

@@ -1,6 +1,15 @@
 import { Module } from '@nestjs/common';
 import { PartnersModule } from '../partners/partners.module.ts';
+import { StaffModule } from '../staff/staff.module.ts';
+import { Adjustments } from './adjustments.service.ts';
+import { EarningsController } from './earnings.controller.ts';
+import { EarningsReader } from './earnings.service.ts';
 import { Ledger } from './ledger.service.ts';
 
-@Module({ imports: [PartnersModule], providers: [Ledger], exports: [Ledger] })
+@Module({
+  imports: [PartnersModule, StaffModule],
+  controllers: [EarningsController],
+  providers: [Adjustments, EarningsReader, Ledger],
+  exports: [Adjustments, EarningsReader, Ledger],
+})
 export class EarningsModule {}

@@ -21,11 +21,12 @@ export class Ledger {
     private readonly realtime: Realtime,
   ) {}
 
-  /** Gives null when the source was posted before. */
-  async post(tx: Tx, posting: Posting): Promise<LedgerRow | null> {
+  /** Gives null when the source was posted before. `at` is for sample history; real entries are dated now. */
+  async post(tx: Tx, posting: Posting, at?: Date): Promise<LedgerRow | null> {
     await this.partners.lock(tx, posting.partnerId);
     const last = await this.lastLine(tx, posting.partnerId);
-    const createdAt = this.clock.now();
+    // Never before the line above, or a clock set back over Monday midnight would reopen a closed week.
+    const createdAt = new Date(Math.max((at ?? this.clock.now()).getTime(), last.createdAt.getTime()));
     const balance = last.balanceAfter + posting.amount;
     const [entry] = await tx
       .insert(ledger)
@@ -46,13 +47,14 @@ export class Ledger {
     return (await this.lastLine(db, partnerId)).balanceAfter;
   }
 
-  private async lastLine(db: Db, partnerId: string) {
+  /** Lines up to this one never change, so reading only those gives figures that agree with each other. */
+  async lastLine(db: Db, partnerId: string) {
     const [last] = await db
-      .select({ line: ledger.line, balanceAfter: ledger.balanceAfter })
+      .select({ line: ledger.line, balanceAfter: ledger.balanceAfter, createdAt: ledger.createdAt })
       .from(ledger)
       .where(eq(ledger.partnerId, partnerId))
       .orderBy(desc(ledger.line))
       .limit(1);
-    return last ?? { line: 0, balanceAfter: 0 };
+    return last ?? { line: 0, balanceAfter: 0, createdAt: new Date(0) };
   }
 }

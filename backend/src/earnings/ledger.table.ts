@@ -29,7 +29,10 @@ export const ledger = pgTable(
     weekStart: date().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [unique().on(table.partnerId, table.line), index().on(table.partnerId, table.weekStart)],
+  (table) => [
+    unique().on(table.partnerId, table.line),
+    index().on(table.partnerId, table.weekStart, table.line),
+  ],
 );
 
 export type LedgerRow = typeof ledger.$inferSelect;
