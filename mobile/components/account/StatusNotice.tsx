@@ -1,0 +1,3 @@
+export function StatusNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CurrentIncentive(_: { compact?: boolean }) {
+  return null;
+}

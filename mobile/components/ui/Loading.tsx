@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, space } from '@/theme';
+
+export function Loading() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator aria-label={t('loading')} size="large" color={colors.action} style={styles.spinner} />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xl } });

@@ -1,0 +1,4 @@
+import { formatFor } from '@/locales/format';
+import { useLanguage } from './useLanguage';
+
+export const useFormat = () => formatFor(useLanguage().language);

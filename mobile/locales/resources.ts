@@ -1,0 +1,4 @@
+import { bn } from './bn';
+import { en } from './en';
+
+export const resources = { en, bn };

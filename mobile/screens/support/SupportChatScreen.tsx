@@ -1,0 +1,3 @@
+export function SupportChatScreen() {
+  return null;
+}
