@@ -1,3 +1,26 @@
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"counter" bigint NOT NULL,
+	"device_name" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "passkeys_credentialId_unique" UNIQUE("credential_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone_hash" text NOT NULL,
+	"via" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" smallint NOT NULL,
+	"used_by" text,
+	"resend_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_phone_hash_via_pk" PRIMARY KEY("phone_hash","via")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"partner_id" uuid,
@@ -38,6 +61,17 @@ CREATE TABLE "offers" (
 	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"image_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"reject_reason" text,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "documents_partnerId_kind_unique" UNIQUE("partner_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"partner_id" uuid NOT NULL,
@@ -56,6 +90,14 @@ CREATE TABLE "ledger" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ledger_source_unique" UNIQUE("source"),
 	CONSTRAINT "ledger_partnerId_line_unique" UNIQUE("partner_id","line")
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "assignments" (
@@ -207,24 +249,31 @@ CREATE TABLE "positions" (
 	"contact_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_flags" ADD CONSTRAINT "order_flags_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_flags" ADD CONSTRAINT "order_flags_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "passkeys_partner_id_index" ON "passkeys" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "sessions_partner_id_index" ON "sessions" USING btree ("partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_phone_a_partner" ON "sessions" USING btree ("partner_id") WHERE replaced_at is null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_offer_a_partner" ON "offers" USING btree ("partner_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "missed_offers" ON "offers" USING btree ("partner_id") WHERE missed;--> statement-breakpoint
 CREATE INDEX "offers_order_id_index" ON "offers" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "documents_image_id_index" ON "documents" USING btree ("image_id");--> statement-breakpoint
 CREATE INDEX "ledger_partner_id_week_start_line_index" ON "ledger" USING btree ("partner_id","week_start","line");--> statement-breakpoint
+CREATE INDEX "images_partner_id_index" ON "images" USING btree ("partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_winner_an_order" ON "assignments" USING btree ("order_id") WHERE outcome is distinct from 'released';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_active_order_a_partner" ON "assignments" USING btree ("partner_id") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "assignments_order_id_partner_id_index" ON "assignments" USING btree ("order_id","partner_id");--> statement-breakpoint

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { parseCode } from '../rules/digits.ts';
 import type { StaffRole } from '../rules/partners.ts';
 import { parseMobilePhone } from '../rules/phone.ts';
-import { text, typed } from './fields.ts';
+import { MAX_PASSWORD_LENGTH } from '../rules/staff.ts';
+import { text, typed, type IsoTime } from './fields.ts';
 
 export const otpRequestBody = z.object({ phone: typed(parseMobilePhone) });
 
@@ -22,9 +23,38 @@ export interface Tokens {
   partnerId: string;
 }
 
-export const staffSignInBody = z.object({ username: text(60).toLowerCase(), password: z.string().max(200) });
+export const staffSignInBody = z.object({ username: text(60).toLowerCase(), password: z.string().max(MAX_PASSWORD_LENGTH) });
 
 export interface StaffSession {
   token: string;
   staff: { id: string; username: string; role: StaffRole };
+}
+
+/** `POST /ops/sign-in-codes`: for an admin to read out to the partner. */
+export interface IssuedCode {
+  phone: string;
+  code: string;
+  expiresAt: IsoTime;
+}
+
+const encoded = (max: number) => z.string().max(max).regex(/^[\w=-]+$/);
+const credential = z.object({ id: encoded(1400), rawId: encoded(1400), type: z.literal('public-key') });
+const clientDataJSON = encoded(4000);
+
+export const passkeyEnrolBody = credential.extend({
+  response: z.object({ clientDataJSON, attestationObject: encoded(20_000) }),
+  deviceName: text(100).optional(),
+});
+export type PasskeyEnrolBody = z.output<typeof passkeyEnrolBody>;
+
+export const passkeyVerifyBody = credential.extend({
+  response: z.object({ clientDataJSON, authenticatorData: encoded(4000), signature: encoded(8000) }),
+});
+export type PasskeyVerifyBody = z.output<typeof passkeyVerifyBody>;
+
+export interface Passkey {
+  id: string;
+  deviceName: string | null;
+  createdAt: IsoTime;
+  lastUsedAt: IsoTime | null;
 }

@@ -1,6 +1,32 @@
 export const accountRefusals = {
   code_expired: [422, 'That code is no longer valid. Ask for a new one.'],
+  sms_failed: [502, 'The text could not be sent. Try again.'],
+  account_closed: [409, 'This account is closed.'],
+  passkey_refused: [422, 'This passkey was not accepted. Sign in with a code.'],
+  too_many_passkeys: [409, 'You have five passkeys. Remove one first.'],
   wrong_password: [401, 'Wrong username or password.'],
+  last_admin: [409, 'There must be one active admin. Make another admin first.'],
+  details_missing: [409, 'The registration details are not filled in yet.'],
+  documents_incomplete: [409, 'A required document is missing or rejected.'],
+  wrong_status: [409, 'The account is not in a status that allows this.'],
+  changed_meanwhile: [409, 'The partner has just changed a detail or a document. Look again.'],
+  image_empty: [400, 'The file is empty or was not attached.'],
+  image_too_large: [413, 'The photo is over 1 MB or 50 megapixels.'],
+  image_not_a_photo: [415, 'This file is not a JPEG, PNG or WebP photo.'],
+  image_damaged: [422, 'The photo is damaged or cut off. Take it again.'],
 } as const;
 
-export const accountCauses = {} as const;
+export const accountCauses = {
+  not_a_name: 'Write the name in letters, as on the identity card.',
+  not_a_date: 'Write the date as day, month and four-digit year, such as 25/12/1995.',
+  impossible_date: 'There is no such day in the calendar. Write the day first, then the month.',
+  future_date: 'This date is in the future.',
+  too_long_ago: 'This is over 100 years ago. Check the year.',
+  under_18: 'A partner must be 18 or older.',
+  not_a_plate: 'Write the number as on the plate, such as WB 66 AB 1234.',
+  outside_malda: 'This PIN code is outside Malda district.',
+  not_a_username: 'Use 2 to 60 Latin letters, digits, dots, dashes or @, with no spaces.',
+  username_taken: 'Someone already has this username.',
+  short_password: 'Use at least 10 characters.',
+  not_your_password: 'This is not your current password.',
+} as const;

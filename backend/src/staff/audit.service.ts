@@ -1,5 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import type { Page } from '@partner/domain/contract/fields';
+import type { AuditEntry, AuditQuery } from '@partner/domain/contract/staff';
+import { and, eq, ilike, or } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
+import { containing, Pager } from '../common/paging.ts';
 import type { Db } from '../database/database.ts';
 import { auditLog } from './staff.table.ts';
 
@@ -16,5 +20,27 @@ export class Audit {
     detail: Record<string, unknown> = {},
   ): Promise<void> {
     await db.insert(auditLog).values({ username, action, subjectId, detail, createdAt: this.clock.now() });
+  }
+
+  async list(db: Db, query: AuditQuery): Promise<Page<AuditEntry>> {
+    const pager = new Pager(query, auditLog.createdAt, auditLog.id);
+    const pattern = query.search ? containing(query.search) : null;
+    const rows = await db
+      .select()
+      .from(auditLog)
+      .where(
+        and(
+          pager.where,
+          query.subjectId ? eq(auditLog.subjectId, query.subjectId) : undefined,
+          pattern ? or(ilike(auditLog.username, pattern), ilike(auditLog.action, pattern)) : undefined,
+        ),
+      )
+      .orderBy(...pager.orderBy)
+      .limit(pager.limit);
+    return pager.page(
+      rows,
+      (row) => [row.createdAt, row.id],
+      (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
+    );
   }
 }

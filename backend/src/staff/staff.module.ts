@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
+import { AuditController } from './audit.controller.ts';
 import { Audit } from './audit.service.ts';
 import { StaffAccounts } from './staff-accounts.service.ts';
 
-@Module({ providers: [Audit, StaffAccounts], exports: [Audit, StaffAccounts] })
+@Module({ controllers: [AuditController], providers: [Audit, StaffAccounts], exports: [Audit, StaffAccounts] })
 export class StaffModule {}

@@ -11,6 +11,8 @@ export const staffAccounts = pgTable('staff_accounts', {
   createdAt: instant().notNull(),
 });
 
+export type StaffRow = typeof staffAccounts.$inferSelect;
+
 export const auditLog = pgTable(
   'audit_log',
   {
