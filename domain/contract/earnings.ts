@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_ADJUSTMENT } from '../rules/payouts.ts';
 import { mondayOf, type Day } from '../rules/time.ts';
-import { day, decimal, id, pageQuery, text, type IsoTime } from './fields.ts';
+import { day, decimal, id, optionalText, pageQuery, text, type IsoTime } from './fields.ts';
 
 export const ENTRY_TYPES = ['delivery', 'incentive', 'adjustment', 'withdrawal'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
@@ -75,6 +75,9 @@ export interface LedgerLine extends EarningEntry {
   balanceAfter: number;
   author: string | null;
 }
+
+export const statementQuery = weekQuery.extend({ search: optionalText(80) });
+export type StatementQuery = z.output<typeof statementQuery>;
 
 /** opening + basePay + incentives + adjustments - payouts + refunds = closing */
 export interface StatementSums {

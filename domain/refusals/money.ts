@@ -1,9 +1,7 @@
 export const moneyRefusals = {
   withdrawn_today: [409, 'You can withdraw once a day. Try again tomorrow.'],
-  too_many_methods: [409, 'You can keep up to 5 payout methods. Delete one first.'],
-  method_exists: [409, 'This payout method is already saved.'],
+  too_many_methods: [409, 'You can keep up to 10 payout methods. Delete one first.'],
   wrong_payout_status: [409, 'The payout cannot move to that status from its present one.'],
-  payout_held: [409, 'This payout is held. Check it and release it first.'],
   nothing_to_batch: [409, 'No payout is ready for a batch.'],
   incentive_ended: [409, 'This incentive has already ended.'],
   partner_erased: [409, 'This account is erased, so money can no longer reach its owner.'],

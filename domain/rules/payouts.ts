@@ -7,6 +7,7 @@ export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
 export const MIN_WITHDRAWAL = 100_00;
 export const MAX_ADJUSTMENT = 50_000_00;
+export const MAX_BATCH_SIZE = 1000;
 /** A destination newer than this stays out of payment batches until staff release it. */
 export const NEW_DESTINATION_MS = DAY;
 

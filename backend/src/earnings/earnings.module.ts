@@ -5,11 +5,13 @@ import { Adjustments } from './adjustments.service.ts';
 import { EarningsController } from './earnings.controller.ts';
 import { EarningsReader } from './earnings.service.ts';
 import { Ledger } from './ledger.service.ts';
+import { StatementController } from './statement.controller.ts';
+import { Statement } from './statement.service.ts';
 
 @Module({
   imports: [PartnersModule, StaffModule],
-  controllers: [EarningsController],
-  providers: [Adjustments, EarningsReader, Ledger],
+  controllers: [EarningsController, StatementController],
+  providers: [Adjustments, EarningsReader, Ledger, Statement],
   exports: [Adjustments, EarningsReader, Ledger],
 })
 export class EarningsModule {}

@@ -1,0 +1,42 @@
+import { latinDigits } from './digits.ts';
+import { clean, refused, type Parsed } from './parsed.ts';
+import { indiaClock, type Instant } from './time.ts';
+
+export const INCENTIVE_RULES = ['deliveries_count', 'peak_hours'] as const;
+export type IncentiveRule = (typeof INCENTIVE_RULES)[number];
+
+export const MAX_WINDOWS = 6;
+export const MAX_TARGET = 1000;
+
+/** India time as HH:MM, from `from` up to but not including `to`. It may run past midnight. */
+export interface PeakWindow {
+  from: string;
+  to: string;
+}
+
+function readTime(text: string): string | null {
+  const [, hour, minute = '00', half] = /^(\d{1,2})(?:[:.]([0-5]\d))?(am|pm)?$/.exec(text) ?? [];
+  // A bare "7" could be morning or evening.
+  if (!hour || text === hour || Number(hour) > (half ? 12 : 24)) return null;
+  const hours = half ? (Number(hour) % 12) + (half === 'pm' ? 12 : 0) : Number(hour) % 24;
+  return `${String(hours).padStart(2, '0')}:${minute}`;
+}
+
+/** `12:00-14:00, 7pm to 10.30pm` */
+export function parseWindows(text: string): Parsed<PeakWindow[]> {
+  const parts = latinDigits(text).toLowerCase().replace(/\s/g, '').split(/[,;]/).filter(Boolean);
+  if (parts.length === 0) return refused('required');
+  if (parts.length > MAX_WINDOWS) return refused('too_long');
+  const windows: PeakWindow[] = [];
+  for (const part of parts) {
+    const [from, to, ...rest] = part.split(/[-–—]|to/).map(readTime);
+    if (!from || !to || from === to || rest.length > 0) return refused('not_a_window');
+    windows.push({ from, to });
+  }
+  return clean(windows);
+}
+
+export function inPeakHours(windows: readonly PeakWindow[], at: Instant): boolean {
+  const time = indiaClock(at).toISOString().slice(11, 16);
+  return windows.some(({ from, to }) => (from < to ? time >= from && time < to : time >= from || time < to));
+}
