@@ -68,6 +68,8 @@ export const deskOrdersQuery = pageQuery.extend({
   search: text(40).optional(),
 });
 
+export const sellersQuery = z.object({ search: optionalText(100) });
+
 /** `force` releases an order although its partner is out of contact (409 `partner_silent` otherwise). */
 export const releaseBody = reasonBody.extend({ force: z.boolean().optional() });
 
@@ -114,6 +116,7 @@ export type OrderEventKind =
   | 'locked'
   | 'unlocked'
   | 'issue'
+  | 'resolved'
   | 'late_step'
   | 'topped_up';
 

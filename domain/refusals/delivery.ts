@@ -1,6 +1,5 @@
 export const deliveryRefusals = {
   not_approved: [403, 'Your account is not approved for deliveries.'],
-  not_online: [409, 'Go online to receive orders.'],
   order_taken: [409, 'Order taken'],
   order_cancelled: [409, 'This order was cancelled.'],
   order_in_progress: [409, 'Finish your current order first.'],
@@ -9,6 +8,7 @@ export const deliveryRefusals = {
   wrong_stage: [409, 'The order is not at that step.'],
   already_picked_up: [409, 'The goods are already picked up.'],
   partner_silent: [409, 'The partner is out of contact and may still be carrying out this order.'],
+  already_resolved: [409, 'Someone has already dealt with this.'],
   not_locked: [409, 'This step is not locked.'],
   wrong_code: [422, 'Wrong code.'],
   locked: [423, 'Too many wrong codes. Contact support.'],

@@ -2,7 +2,7 @@ import { createParamDecorator, HttpStatus, Injectable } from '@nestjs/common';
 import { DAY, HOUR } from '@partner/domain/rules/time';
 import { and, eq, lt } from 'drizzle-orm';
 import { Database, only, type Tx } from '../database/database.ts';
-import { requestOf } from './access.ts';
+import { requestOf, type CallerRequest } from './access.ts';
 import { Clock } from './clock.ts';
 import { idempotencyKeys } from './idempotency.table.ts';
 import { prune } from './prune.ts';
@@ -20,13 +20,14 @@ export interface Outcome {
   recordId: string;
 }
 
-export const Idempotent = createParamDecorator((_: unknown, context): Attempt => {
-  const request = requestOf(context);
+export function attemptOf(request: CallerRequest): Attempt {
   const key = request.get('idempotency-key');
   if (!key) return null;
   if (key.length > MAX_KEY_LENGTH) throw invalid({ 'Idempotency-Key': 'too_long' });
   return { caller: request.caller?.id ?? 'public', route: `${request.method} ${request.path}`, key };
-});
+}
+
+export const Idempotent = createParamDecorator((_: unknown, context) => attemptOf(requestOf(context)));
 
 @Injectable()
 export class Idempotency {

@@ -34,11 +34,10 @@ export function validate<Schema extends z.ZodType>(schema: Schema, input: unknow
 }
 
 /** A record id in the path. One that is no UUID names nothing. */
-export const IdParam = (name = 'id') =>
-  Param(name, {
-    transform(value: unknown) {
-      const result = id.safeParse(value);
-      if (!result.success) throw new Refusal('not_found');
-      return result.data;
-    },
-  });
+export function recordId(value: unknown): string {
+  const result = id.safeParse(value);
+  if (!result.success) throw new Refusal('not_found');
+  return result.data;
+}
+
+export const IdParam = (name = 'id') => Param(name, { transform: recordId });
