@@ -3,7 +3,7 @@ import type { PartnerState } from '@partner/domain/contract/duty';
 import type { Page } from '@partner/domain/contract/fields';
 import type { issueBody, Order, ordersQuery } from '@partner/domain/contract/orders';
 import { HOUR, shiftDay, startOfIndiaDay } from '@partner/domain/rules/time';
-import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { DomainEvents } from '../common/domain-events.ts';
 import { Idempotency, type Attempt } from '../common/idempotency.ts';
@@ -46,10 +46,10 @@ export class PartnerOrders {
 
   /** One statement, so that an order which ends meanwhile is either active or last, never both or neither. */
   async current(partnerId: string): Promise<Pick<PartnerState, 'activeOrder' | 'lastOrder' | 'returnOrder'>> {
-    const newest = (condition: ReturnType<typeof sql>) =>
+    const newest = (condition: SQL) =>
       sql`(select id from assignments where partner_id = ${partnerId} and ${condition} order by accepted_at desc limit 1)`;
     const wanted = [sql`ended_at is null`, sql`ended_at is not null`, sql`return_state = 'due'`].map(newest);
-    const rides = await selectRides(this.database.db, inArray(assignments.id, wanted));
+    const rides = await selectRides(this.database.db, sql`${assignments.id} in ${wanted}`);
     const views = rides.sort((a, b) => +b.assignment.acceptedAt - +a.assignment.acceptedAt).map((ride) => ({ ...ride.assignment, view: partnerOrder(ride) }));
     return {
       activeOrder: views.find(({ endedAt }) => !endedAt)?.view ?? null,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Partner } from '@partner/domain/contract/partner';
 import type { PartnerStatus } from '@partner/domain/rules/partners';
-import { eq } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
 import { DomainEvents } from '../common/domain-events.ts';
 import { found } from '../common/refusal.ts';
@@ -48,7 +48,7 @@ export class Partners {
     const rows = await tx
       .insert(partners)
       .values({ phone, createdAt: this.clock.now() })
-      .onConflictDoUpdate({ target: partners.phone, set: { phone } })
+      .onConflictDoUpdate({ target: partners.phone, targetWhere: isNull(partners.closedAt), set: { phone } })
       .returning();
     return only(rows);
   }

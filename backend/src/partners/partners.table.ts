@@ -1,13 +1,14 @@
 import type { Partner } from '@partner/domain/contract/partner';
 import { PARTNER_STATUSES, VEHICLE_TYPES } from '@partner/domain/rules/partners';
-import { boolean, date, index, pgTable, real, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, pgTable, real, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../database/columns.ts';
 
 export const partners = pgTable(
   'partners',
   {
     id: primaryId(),
-    phone: text().notNull().unique(),
+    phone: text().notNull(),
     name: text(),
     dob: date(),
     vehicleType: text({ enum: VEHICLE_TYPES }),
@@ -25,7 +26,9 @@ export const partners = pgTable(
     closedAt: instant(),
     erasedAt: instant(),
   },
-  (table) => [index().on(table.createdAt, table.id)],
+  (table) => [index().on(table.createdAt, table.id),
+// A closed account keeps its number until erasure, and the number may join afresh meanwhile.
+uniqueIndex('one_open_account_a_phone').on(table.phone).where(sql`closed_at is null`)],
 );
 
 export type PartnerRow = typeof partners.$inferSelect;
