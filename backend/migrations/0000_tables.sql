@@ -47,6 +47,17 @@ CREATE TABLE "limit_windows" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sellers" (
+	"seller_name" text NOT NULL,
+	"seller_phone" text NOT NULL,
+	"pickup_address" text NOT NULL,
+	"pickup_area" text NOT NULL,
+	"pickup_lat" double precision NOT NULL,
+	"pickup_lng" double precision NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sellers_seller_phone_seller_name_pk" PRIMARY KEY("seller_phone","seller_name")
+);
+--> statement-breakpoint
 CREATE TABLE "offers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -219,8 +230,7 @@ CREATE TABLE "partners" (
 	"rating" real,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone,
-	"erased_at" timestamp (3) with time zone,
-	CONSTRAINT "partners_phone_unique" UNIQUE("phone")
+	"erased_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "payout_batches" (
@@ -348,6 +358,7 @@ CREATE INDEX "passkeys_partner_id_index" ON "passkeys" USING btree ("partner_id"
 CREATE INDEX "sessions_partner_id_index" ON "sessions" USING btree ("partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_phone_a_partner" ON "sessions" USING btree ("partner_id") WHERE replaced_at is null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "sellers_used_at_index" ON "sellers" USING btree ("used_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_offer_a_partner" ON "offers" USING btree ("partner_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "missed_offers" ON "offers" USING btree ("partner_id") WHERE missed;--> statement-breakpoint
 CREATE INDEX "offers_order_id_index" ON "offers" USING btree ("order_id");--> statement-breakpoint
@@ -368,6 +379,8 @@ CREATE INDEX "orders_status_created_at_number_index" ON "orders" USING btree ("s
 CREATE INDEX "open_orders" ON "orders" USING btree ("created_at","number") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "orders_customer_phone_index" ON "orders" USING btree ("customer_phone");--> statement-breakpoint
 CREATE INDEX "partners_created_at_id_index" ON "partners" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "partners_status_status_changed_at_id_index" ON "partners" USING btree ("status","status_changed_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_account_a_phone" ON "partners" USING btree ("phone") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "payout_methods_partner_id_index" ON "payout_methods" USING btree ("partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_method" ON "payout_methods" USING btree ("partner_id") WHERE is_default;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_withdrawal_a_day_and_settlement_a_week" ON "payouts" USING btree ("partner_id","day","automatic") WHERE automatic or status <> 'failed';--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from '../src/app.ts';
 import { Sessions } from '../src/auth/sessions.service.ts';
 import { Clock } from '../src/common/clock.ts';
@@ -32,7 +33,16 @@ class MovableClock extends Clock {
  */
 export async function startService({ config: changes = {}, jobs = false, clock = new MovableClock() } = {}) {
   const database = await openTestDatabase();
-  const config = { mode: 'demo', samples: false, secret: randomBytes(32), publicUrl: null, mapboxToken: null, sms: null, passkeys: null, ...changes };
+  const config = {
+    mode: 'demo',
+    samples: false,
+    secret: randomBytes(32),
+    publicUrl: null,
+    mapboxToken: null,
+    sms: null,
+    passkeys: null,
+    ...changes,
+  };
   const clients = [];
   let phones = 9832100000;
 
@@ -72,7 +82,13 @@ export async function startService({ config: changes = {}, jobs = false, clock =
     /** Signed in and approved, unless `details` (columns of the partner's row) say otherwise. */
     async partner(details = {}): Promise<Rider> {
       const phone = `+91${(phones += 1)}`;
-      const profile = { name: `Sample Partner ${phones % 100_000}`, dob: '1995-05-05', vehicleType: 'bicycle', pincode: '732101', status: 'approved' };
+      const profile = {
+        name: `Sample Partner ${phones % 100_000}`,
+        dob: '1995-05-05',
+        vehicleType: 'bicycle',
+        pincode: '732101',
+        status: 'approved',
+      };
       const tokens = await database.transaction(async (tx) => {
         const { id } = await service.app.get(Partners).findOrCreate(tx, phone);
         await service.app.get(Partners).update(tx, id, { ...profile, ...details });
@@ -92,6 +108,8 @@ export async function startService({ config: changes = {}, jobs = false, clock =
     /** A new process, as far as clients can tell: the same port and database, and nothing in memory. */
     async restart() {
       await stop();
+      // Lets fetch notice that its kept-alive connections are gone.
+      await sleep(100);
       service.app = await listen(Number(new URL(url).port));
     },
 

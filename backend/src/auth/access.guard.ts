@@ -1,8 +1,13 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ACCESS, requestOf, type Access } from '../common/access.ts';
+import { ACCESS, requestOf, type Access, type PartnerCaller, type StaffCaller } from '../common/access.ts';
 import { Refusal } from '../common/refusal.ts';
 import { Sessions } from './sessions.service.ts';
+
+function admits(access: Access | undefined, caller: PartnerCaller | StaffCaller): boolean {
+  if (access?.kind === 'staff') return caller.kind === 'staff' && access.roles.includes(caller.role);
+  return access?.kind === 'signed-in' || access?.kind === caller.kind;
+}
 
 @Injectable()
 export class AccessGuard implements CanActivate {
@@ -24,11 +29,7 @@ export class AccessGuard implements CanActivate {
       token,
       access?.kind === 'partner' ? access.session : 'current',
     );
-    const allowed =
-      caller.kind === 'staff'
-        ? access?.kind === 'staff' && access.roles.includes(caller.role)
-        : access?.kind === 'partner';
-    if (!allowed) throw new Refusal('forbidden');
+    if (!admits(access, caller)) throw new Refusal('forbidden');
     request.caller = caller;
     return true;
   }

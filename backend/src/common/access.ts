@@ -25,14 +25,18 @@ export type CallerRequest = Request & { caller?: PartnerCaller | StaffCaller };
 export type SessionCheck = 'current' | 'queued' | 'handler';
 
 export type Access =
-  { kind: 'public' } | { kind: 'partner'; session: SessionCheck } | { kind: 'staff'; roles: StaffRole[] };
+  | { kind: 'public' }
+  | { kind: 'signed-in' }
+  | { kind: 'partner'; session: SessionCheck }
+  | { kind: 'staff'; roles: StaffRole[] };
 
 export const ACCESS = Symbol('access');
 
 const allow = (access: Access) => SetMetadata(ACCESS, access);
 
-// A route with none of these three marks, on itself or its controller, is closed to everyone.
+// A route with none of these marks, on itself or its controller, is closed to everyone.
 export const Public = () => allow({ kind: 'public' });
+export const ForSignedIn = () => allow({ kind: 'signed-in' });
 export const ForPartner = (session: SessionCheck = 'current') => allow({ kind: 'partner', session });
 export const ForStaff = (...roles: Exclude<StaffRole, 'admin'>[]) =>
   allow({ kind: 'staff', roles: ['admin', ...roles] });

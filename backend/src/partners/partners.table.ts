@@ -26,9 +26,14 @@ export const partners = pgTable(
     closedAt: instant(),
     erasedAt: instant(),
   },
-  (table) => [index().on(table.createdAt, table.id),
-// A closed account keeps its number until erasure, and the number may join afresh meanwhile.
-uniqueIndex('one_open_account_a_phone').on(table.phone).where(sql`closed_at is null`)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.status, table.statusChangedAt, table.id),
+    // A closed account keeps its number until erasure, and the number may join afresh meanwhile.
+    uniqueIndex('one_open_account_a_phone')
+      .on(table.phone)
+      .where(sql`closed_at is null`),
+  ],
 );
 
 export type PartnerRow = typeof partners.$inferSelect;
