@@ -47,6 +47,7 @@ const config: ExpoConfig = {
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
+        motionUsagePermission: false,
         locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: LOCATION_USE,
         locationAlwaysAndWhenInUsePermission: LOCATION_USE,

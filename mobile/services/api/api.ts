@@ -1,0 +1,61 @@
+import { MINUTE } from '@partner/domain/rules/time';
+import type { Device } from '../device';
+import type { Access } from '../session/access';
+import type { Api } from '../types';
+import { ApiError, isRefusal } from './api-error';
+import { TIME_OUT_MS, type Call, type Http } from './http';
+
+/** After this long, the same request again is a new wish and no longer a retry. */
+const RETRY_WINDOW_MS = 10 * MINUTE;
+
+/** `access` is null while nobody is signed in. */
+export function createApi(device: Device, http: Http, access: Access | null): Api {
+  const unanswered = new Map<string, { key: string; at: number }>();
+
+  const authorised: Http = (call) =>
+    access ? access.call(call) : Promise.reject(new ApiError('unauthorized', 401));
+
+  async function keyed<T>(call: Call): Promise<T> {
+    if (call.key) return authorised(call);
+    const wish = JSON.stringify([call.path, call.body, call.upload]);
+    const earlier = unanswered.get(wish);
+    const at = device.time.steady();
+    const key = earlier && at - earlier.at < RETRY_WINDOW_MS ? earlier.key : device.newId();
+    unanswered.set(wish, { key, at });
+    try {
+      const answer = await authorised<T>({ ...call, key });
+      unanswered.delete(wish);
+      return answer;
+    } catch (error) {
+      if (isRefusal(error)) unanswered.delete(wish);
+      throw error;
+    }
+  }
+
+  return {
+    get(path, query = {}) {
+      const given = Object.entries(query).flatMap(([name, value]) =>
+        value == null ? [] : [[name, String(value)]],
+      );
+      const search = given.length > 0 ? `?${new URLSearchParams(given)}` : '';
+      return authorised({ method: 'GET', path: path + search });
+    },
+    post: (path, body = {}, { anonymous, key } = {}) =>
+      anonymous
+        ? http({ method: 'POST', path, body, timeOutMs: TIME_OUT_MS.signIn })
+        : keyed({ method: 'POST', path, body, key }),
+    put: (path, body) => authorised({ method: 'PUT', path, body }),
+    delete: (path) => authorised({ method: 'DELETE', path }),
+    upload: (path, upload) => keyed({ method: 'POST', path, upload, key: upload.key }),
+
+    async imageSource(url) {
+      // Without signal there is no token to be had, and the picture may still be in the cache.
+      const token = await access?.token().catch(() => '');
+      return {
+        uri: device.network.origin + url,
+        headers: { Authorization: `Bearer ${token}` },
+        cacheKey: url,
+      };
+    },
+  };
+}

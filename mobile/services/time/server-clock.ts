@@ -1,0 +1,105 @@
+import { SECOND } from '@partner/domain/rules/time';
+import mitt from 'mitt';
+import type { TimeSource } from '../device';
+import type { Stored } from '../storage/shelf';
+
+const LEAP_MS = 20 * SECOND;
+const NOTABLE_ERROR_MS = 5 * SECOND;
+const SLOWEST_USEFUL_ANSWER_MS = 20 * SECOND;
+const REMEMBERED = 50;
+
+/** An era is a stretch of time in which the phone's clock was not seen to leap. */
+export interface Stamp {
+  at: number;
+  era: number;
+}
+
+export interface ClockRecord {
+  offset: number;
+  era: number;
+  /** Eras begun since the server last told the time. After a restart the size of the leap is unknown. */
+  unchecked: { era: number; leap: number | null }[];
+  corrections: { from: number; to: number; by: number }[];
+}
+
+export const NEW_CLOCK: ClockRecord = { offset: 0, era: 0, unchecked: [], corrections: [] };
+
+export type ServerClock = ReturnType<typeof createServerClock>;
+
+/**
+ * Estimates the server's time. A leap forward may be sleep or a changed clock, and only the server can tell
+ * which. So queued work carries its era, and is corrected afterwards if that era proves wrong.
+ */
+export function createServerClock(time: TimeSource, record: Stored<ClockRecord>) {
+  const events = mitt<{ corrected: number }>();
+  const change = (part: Partial<ClockRecord>) => record.set({ ...record.get(), ...part });
+  let lead = time.wall() - time.steady();
+
+  function beginEra(leap: number | null) {
+    const era = record.get().era + 1;
+    change({ era, unchecked: [...record.get().unchecked, { era, leap }].slice(-REMEMBERED) });
+  }
+
+  function now() {
+    const wall = time.wall();
+    const leap = wall - time.steady() - lead;
+    lead += leap;
+    if (leap < -SECOND) change({ offset: record.get().offset - leap });
+    else if (leap > LEAP_MS) beginEra(leap);
+    return Math.round(wall + record.get().offset);
+  }
+
+  function correct(by: number) {
+    const { offset, era, unchecked, corrections } = record.get();
+    change({ offset: offset + by });
+    if (Math.abs(by) < NOTABLE_ERROR_MS) return;
+    const culprit =
+      unchecked.findLast(({ leap }) => leap !== null && Math.abs(leap + by) < LEAP_MS) ?? unchecked[0];
+    const correction = { from: culprit?.era ?? era, to: era, by };
+    change({ era: era + 1, corrections: [...corrections, correction].slice(-REMEMBERED) });
+    events.emit('corrected', by);
+  }
+
+  return {
+    now,
+    restarted: () => beginEra(null),
+    onCorrected(handler: (byMs: number) => void) {
+      events.on('corrected', handler);
+      return () => events.off('corrected', handler);
+    },
+
+    isChecked() {
+      now();
+      return record.get().unchecked.length === 0;
+    },
+
+    stamp: (at = now()): Stamp => ({ at, era: record.get().era }),
+
+    isoOf({ at, era }: Stamp): string {
+      const applying = record.get().corrections.filter(({ from, to }) => from <= era && era <= to);
+      return new Date(applying.reduce((sum, { by }) => sum + by, at)).toISOString();
+    },
+
+    /** Some phones date a fix by their own clock and some by the satellites'. The nearer reading is meant. */
+    timeOfFix(timestamp: number): number {
+      const present = now();
+      const byPhone = timestamp + record.get().offset;
+      const nearer = Math.abs(present - byPhone) <= Math.abs(present - timestamp) ? byPhone : timestamp;
+      return Math.round(Math.min(nearer, present));
+    },
+
+    /** Makes a call whose answer tells the server's time, and learns from it. */
+    async learnFrom<Answer extends { serverTime: string }>(call: () => Promise<Answer>): Promise<Answer> {
+      const askedAt = time.wall();
+      const answer = await call();
+      const took = time.wall() - askedAt;
+      const age = now() - Date.parse(answer.serverTime);
+      if (Number.isNaN(age)) throw new Error('The answer did not come from the service.');
+      if (took < 0 || took > SLOWEST_USEFUL_ANSWER_MS) return answer;
+      // The server read its clock at some moment of the call, so any estimate within that span may be right.
+      if (age < 0 || age > took) correct(Math.round(took / 2 - age));
+      if (record.get().unchecked.length > 0) change({ unchecked: [] });
+      return answer;
+    },
+  };
+}
