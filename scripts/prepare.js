@@ -38,6 +38,8 @@ const PARTS = {
         'swagger-ui.css',
         'swagger-ui-bundle.js',
         'swagger-ui-standalone-preset.js',
+        'favicon-32x32.png',
+        'favicon-16x16.png',
         'LICENSE',
       ]) {
         cpSync(join('node_modules/swagger-ui-dist', file), join('dist/docs', file));

@@ -47,6 +47,12 @@ CREATE TABLE "limit_windows" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL,
+	"key_fingerprint" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sellers" (
 	"seller_name" text NOT NULL,
 	"seller_phone" text NOT NULL,
@@ -287,6 +293,12 @@ CREATE TABLE "settlements" (
 	"week_start" date PRIMARY KEY NOT NULL,
 	"last_partner_id" uuid,
 	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
 );
 --> statement-breakpoint
 CREATE TABLE "settings" (

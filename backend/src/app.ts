@@ -3,6 +3,7 @@ import { Module, type LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 import { IoAdapter } from '@nestjs/platform-socket.io';
+import type { RequestHandler } from 'express';
 import { AppModule } from './app.module.ts';
 import { Clock } from './common/clock.ts';
 import { CommonModule } from './common/common.module.ts';
@@ -21,8 +22,10 @@ export async function createApp(parts: {
   database: Database;
   clock?: Clock;
   logger?: LoggerService;
+  /** Runs before a request's body is read. */
+  front?: RequestHandler[];
 }): Promise<NestExpressApplication> {
-  const { config, database, clock = new Clock(), logger } = parts;
+  const { config, database, clock = new Clock(), logger, front = [] } = parts;
   const imports = [
     CommonModule.with(config, database, clock),
     AppModule,
@@ -40,6 +43,7 @@ export async function createApp(parts: {
   );
   app.set('etag', false);
   app.setGlobalPrefix('api');
+  for (const handler of front) app.use(handler);
   app.useBodyParser('json', { limit: '200kb' });
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new RefusalFilter());

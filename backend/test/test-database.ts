@@ -5,7 +5,8 @@ import { dirname, join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Database } from '../src/database/database.ts';
-import { openEngine, openPostgres } from '../src/database/open-database.ts';
+import { EmbeddedDatabase } from '../src/database/embedded.ts';
+import { PostgresDatabase } from '../src/database/postgres.ts';
 
 const ROOT = join(import.meta.dirname, '../..');
 
@@ -36,6 +37,9 @@ export async function createPostgresDatabase(serverUrl: string): Promise<string>
 /** Fresh and migrated: in memory, or on the throwaway server that scripts/with-postgres.js starts. */
 export async function openTestDatabase(): Promise<Database> {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  if (serverUrl) return openPostgres(await createPostgresDatabase(serverUrl));
-  return openEngine(await PGlite.create({ loadDataDir: await emptyCluster() }));
+  const database = serverUrl
+    ? new PostgresDatabase(await createPostgresDatabase(serverUrl))
+    : await EmbeddedDatabase.start(async () => ({ loadDataDir: await emptyCluster() }));
+  await database.migrate();
+  return database;
 }

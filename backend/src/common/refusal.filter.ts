@@ -1,6 +1,7 @@
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { RefusalCode } from '@partner/domain/refusals/catalog';
 import type { Response } from 'express';
+import { isOutage } from '../database/outage.ts';
 import { invalid, Refusal } from './refusal.ts';
 
 const logger = new Logger('Request');
@@ -20,7 +21,7 @@ export function toRefusal(error: unknown): Refusal {
     return code ? new Refusal(code) : invalid({ body: 'invalid' });
   }
   logger.error(error);
-  return new Refusal('server_error');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_error');
 }
 
 @Catch()

@@ -33,6 +33,8 @@ export function only<Row>([row]: Row[]): Row {
 export abstract class Database {
   abstract readonly db: Db;
 
+  abstract migrate(): Promise<void>;
+
   abstract close(): Promise<void>;
 
   async transaction<T>(work: (tx: Tx) => Promise<T>, triesLeft = DEADLOCK_TRIES): Promise<T> {
