@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, sizes, space, typeScale } from '@/theme';
 import { typeStyle } from '@/theme/type';
@@ -12,6 +12,8 @@ export interface InputProps extends TextInputProps {
   hint?: string;
   /** Fixed text before the value, such as +91 or ₹. */
   prefix?: string;
+  /** A button inside the box, after the value. */
+  suffix?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -21,6 +23,7 @@ export function Input({
   error,
   hint,
   prefix,
+  suffix,
   style,
   onFocus,
   onBlur,
@@ -57,6 +60,7 @@ export function Input({
           }}
           style={[styles.input, { fontFamily, fontSize }, rest.multiline && styles.multiline, style]}
         />
+        {suffix}
       </View>
       {error ? (
         <Text role="alert" variant="small" color={colors.danger}>
