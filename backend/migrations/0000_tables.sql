@@ -325,6 +325,29 @@ CREATE TABLE "staff_accounts" (
 	CONSTRAINT "staff_accounts_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_role" text NOT NULL,
+	"author" text,
+	"body" text NOT NULL,
+	"image_id" uuid,
+	"order_id" uuid,
+	"issue" text,
+	"client_id" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "support_messages_partnerId_number_unique" UNIQUE("partner_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "support_threads" (
+	"partner_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL,
+	"read_number" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"waiting_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "pings" (
 	"partner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -366,6 +389,9 @@ ALTER TABLE "order_flags" ADD CONSTRAINT "order_flags_partner_id_partners_id_fk"
 ALTER TABLE "payout_methods" ADD CONSTRAINT "payout_methods_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_partner_id_index" ON "passkeys" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "sessions_partner_id_index" ON "sessions" USING btree ("partner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_phone_a_partner" ON "sessions" USING btree ("partner_id") WHERE replaced_at is null;--> statement-breakpoint
@@ -401,5 +427,8 @@ CREATE INDEX "payouts_status_created_at_number_index" ON "payouts" USING btree (
 CREATE INDEX "payouts_batch_id_status_index" ON "payouts" USING btree ("batch_id","status");--> statement-breakpoint
 CREATE INDEX "audit_log_created_at_id_index" ON "audit_log" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_subject_id_index" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "support_messages_partner_id_sent_at_number_index" ON "support_messages" USING btree ("partner_id","sent_at","number");--> statement-breakpoint
+CREATE INDEX "support_threads_last_message_at_partner_id_index" ON "support_threads" USING btree ("last_message_at","partner_id");--> statement-breakpoint
+CREATE INDEX "waiting_threads" ON "support_threads" USING btree ("waiting_since","partner_id") WHERE waiting_since is not null;--> statement-breakpoint
 CREATE INDEX "order_trails" ON "pings" USING btree ("order_id","recorded_at") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "pings_recorded_at_index" ON "pings" USING btree ("recorded_at");
