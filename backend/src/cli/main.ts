@@ -90,6 +90,26 @@ staffCommands
   .description('lock an account and end its sessions')
   .action((username: string) => runStaff({ action: 'disable', username }));
 
+program
+  .command('backup <file>')
+  .description(
+    'write one encrypted archive, also while the service runs; asks for a passphrase, or reads it from stdin',
+  )
+  .addOption(dataOption())
+  .action(async (file: string, { data }: { data: string }) => {
+    const { backupCommand } = await import('./backup.ts');
+    console.log(await backupCommand(file, data));
+  });
+
+program
+  .command('restore <file>')
+  .description('load an archive into a new data folder, or into the empty database at DATABASE_URL')
+  .addOption(dataOption())
+  .action(async (file: string, { data }: { data: string }) => {
+    const { restoreCommand } = await import('./restore.ts');
+    console.log(await restoreCommand(file, data));
+  });
+
 /** Node's own report would print a failed query's values. */
 function fail(error: unknown): never {
   const { message, stack = '' } =
@@ -101,4 +121,6 @@ function fail(error: unknown): never {
 // Whatever a command creates (key, database, socket, archive) is for its owner alone.
 process.umask(0o077);
 process.on('uncaughtException', fail);
+// A log file on a full disk must not stop the service.
+process.stderr.on('error', () => undefined);
 program.parseAsync().then(() => process.exit(0), fail);

@@ -30,5 +30,11 @@ export function requireKnownFormat(format: number, holder: 'database' | 'archive
 export async function migrate(db: Db, format = Infinity): Promise<void> {
   requireKnownFormat(await formatOf(db), 'database');
   const wanted = migrations.filter(({ folderMillis }) => folderMillis <= format);
-  await new PgDialect().migrate(wanted, db._.session as unknown as PgSession, location);
+  // Drizzle's migrator takes a session. This one, unlike the real one, can nest in a restore's transaction.
+  const session = {
+    execute: db.execute.bind(db),
+    all: rowsOf.bind(null, db),
+    transaction: db.transaction.bind(db),
+  };
+  await new PgDialect().migrate(wanted, session as unknown as PgSession, location);
 }

@@ -1,12 +1,14 @@
-import { copyFile, mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { copyFile, mkdir, open, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
-import { errorCode, rowsOf, type Db } from './database.ts';
+import { OperatorError } from '../common/operator-error.ts';
+import { errorCode, only, rowsOf, type Db } from './database.ts';
 
 const CONTROL_FILE = join('global', 'pg_control');
 const LOG_FOLDER = 'pg_wal';
+const SPARE_BYTES = 100e6;
 
 /** The engine deletes temporary files as it goes. */
 function unlessGone(error: unknown): void {
@@ -38,12 +40,33 @@ export class Upkeep {
   copyTo(target: string): Promise<void> {
     return this.turn.runExclusive(async () => {
       await rm(target, { recursive: true, force: true });
+      await this.requireRoomForCopy();
       await mkdir(target, { mode: 0o700 });
       await mkdir(join(target, 'global'));
       await copyFile(join(this.folder, CONTROL_FILE), join(target, CONTROL_FILE));
       await this.copyFolder('', target, [CONTROL_FILE, LOG_FOLDER]);
       await this.copyFolder(LOG_FOLDER, target, []);
+      const controlIn = (folder: string) => readFile(join(folder, CONTROL_FILE));
+      if (!(await controlIn(target)).equals(await controlIn(this.folder))) {
+        throw new OperatorError('The database restarted while it was being copied. Try again.');
+      }
     });
+  }
+
+  /** A backup must not be what fills the disk. */
+  private async requireRoomForCopy(): Promise<void> {
+    const { bytes } = only(
+      await rowsOf<{ bytes: number }>(
+        this.db,
+        sql`select (pg_database_size(current_database()) + (select sum(size) from pg_ls_waldir()))::float8 as bytes`,
+      ),
+    );
+    const { bavail, bsize } = await statfs(this.folder);
+    const wanted = bytes + SPARE_BYTES;
+    if (bavail * bsize > wanted) return;
+    throw new OperatorError(
+      `A backup of the running service needs ${Math.ceil(wanted / 1e6)} MB free beside its data.`,
+    );
   }
 
   private async copyFolder(path: string, target: string, except: string[]): Promise<void> {
