@@ -1,1 +1,3 @@
-export const useUnreadSupport = (): number => 0;
+import { useThreadState } from './support/useThreadState';
+
+export const useUnreadSupport = (): number => useThreadState()?.unread ?? 0;

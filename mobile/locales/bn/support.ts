@@ -53,6 +53,7 @@ export const support: Translation<typeof english> = {
     pincode: 'পিন কোড',
     joined: 'যোগ দিয়েছেন',
     edit: 'নিজের ও গাড়ির তথ্য বদলান',
+    documents: 'কাগজপত্র',
     readiness: 'ফোন পরীক্ষা করুন',
     readinessHelp: 'লোকেশন, অ্যালার্ট আর ব্যাটারি',
   },

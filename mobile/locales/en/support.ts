@@ -46,6 +46,7 @@ export const support = {
     pincode: 'PIN code',
     joined: 'Joined',
     edit: 'Edit details and vehicle',
+    documents: 'Documents',
     readiness: 'Check this phone',
     readinessHelp: 'Location, alerts and battery',
   },

@@ -1,0 +1,81 @@
+import type { DeletionCheck } from '@partner/domain/contract/deletion';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeletionBlockers } from '@/components/support/DeletionBlockers';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Header } from '@/components/ui/Header';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { showError, showToast } from '@/components/ui/toast';
+import { useServices } from '@/contexts/ServicesContext';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('support');
+  const { api, session } = useServices();
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const check = useQuery({
+    queryKey: ['deletion'],
+    queryFn: () => api.get<DeletionCheck>('/partner/deletion'),
+    meta: { persist: false },
+    gcTime: 0,
+  });
+  const deletion = useMutation({
+    mutationFn: async () => {
+      await api.post('/partner/deletion');
+      await session.erase();
+    },
+    onSuccess: () => showToast(t('deletion.done')),
+    onError: (error) => {
+      close();
+      showError(error);
+      void check.refetch();
+    },
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('deletion.title')} />}
+      onRefresh={check.refetch}
+      action={
+        check.data?.blockers.length === 0 && (
+          <Button kind="danger" label={t('deletion.action')} onPress={() => setAsking(true)} />
+        )
+      }
+    >
+      <QueryView query={check}>
+        {(data) => (
+          <>
+            {data.blockers.length > 0 && <DeletionBlockers {...data} />}
+            <Text variant="label">{t('deletion.closes')}</Text>
+            <Text>{t('deletion.erased', { count: data.erasureDays })}</Text>
+            <Text>{t('deletion.rejoin')}</Text>
+          </>
+        )}
+      </QueryView>
+      {asking && (
+        <Dialog
+          icon="trash"
+          tone="bad"
+          title={t('deletion.confirmTitle')}
+          text={t('deletion.closes')}
+          onClose={close}
+          action={
+            <>
+              <Button
+                kind="danger"
+                label={t('deletion.confirm')}
+                busy={deletion.isPending}
+                onPress={deletion.mutate}
+              />
+              <Button kind="quiet" label={t('deletion.keep')} onPress={close} />
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
