@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './plural-rules';
 import type { Language } from '@partner/domain/rules/partners';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance } from 'i18next';

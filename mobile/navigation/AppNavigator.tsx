@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import { useMemo, type ComponentType } from 'react';
+import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeliveryLayer } from '@/components/DeliveryLayer';
 import { colors } from '@/theme';
 import { accountRoutes } from './features/account';
 import { deliveryRoutes } from './features/delivery';
@@ -46,14 +47,21 @@ const linkingFor = (routes: StackRoute[]): LinkingOptions<StackParams> => ({
 export function AppNavigator({ phase }: { phase: Phase }) {
   const { t } = useTranslation();
   const routes = useMemo(() => ROUTES.filter(({ phases = ['working'] }) => phases.includes(phase)), [phase]);
+  const [ready, setReady] = useState(false);
   const linking = useMemo(() => linkingFor(routes), [routes]);
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('appName') }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      onReady={() => setReady(true)}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map(({ name, screen }) => (
           <Stack.Screen key={name} navigationKey={phase} name={name} component={screen as ComponentType} />
         ))}
       </Stack.Navigator>
+      {ready && phase === 'working' && <DeliveryLayer />}
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, sizes, space } from '@/theme';
+import { colors, sizes, space, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -8,6 +8,7 @@ const KINDS = {
   main: { fill: colors.action, text: colors.inverse },
   quiet: { fill: colors.fill, text: colors.text },
   danger: { fill: colors.danger, text: colors.inverse },
+  demo: tones.moving,
 } as const;
 
 interface ButtonProps {

@@ -1,0 +1,21 @@
+import type { IconName } from '@/components/ui/Icon';
+import { mapColors } from '@/theme';
+import type { LineKind, MarkerKind } from './scene';
+
+export const LINES: Record<LineKind, { color: string; width: number; dash?: number[] }> = {
+  ahead: { color: mapColors.partner, width: 5 },
+  later: { color: mapColors.drop, width: 3, dash: [6, 8] },
+  ridden: { color: mapColors.ridden, width: 4 },
+};
+
+export const MARKER_WIDTH = 40;
+
+/** A stop stands on a stem above its point, so the partner's marker never hides it. */
+export const MARKERS: Record<MarkerKind, { icon: IconName; height: number; anchorY: number }> = {
+  pickup: { icon: 'storefront', height: 56, anchorY: 56 },
+  drop: { icon: 'home', height: 56, anchorY: 56 },
+  partner: { icon: 'bicycle', height: 40, anchorY: 20 },
+};
+
+export const tileTemplate = (token: string): string =>
+  `https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}?access_token=${encodeURIComponent(token)}`;

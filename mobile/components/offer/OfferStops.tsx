@@ -1,0 +1,48 @@
+import type { Offer } from '@partner/domain/contract/orders';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StopBadge } from '@/components/order/StopBadge';
+import { Fill, Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { colors, space } from '@/theme';
+
+export function OfferStops({ offer }: { offer: Offer }) {
+  const { t } = useTranslation('delivery');
+  const format = useFormat();
+  const stops = [
+    { kind: 'pickup', area: offer.pickupArea, distance: format.distance(offer.pickupDistanceM) },
+    { kind: 'drop', area: offer.dropArea, distance: format.paidDistance(offer.tripM) },
+  ] as const;
+
+  return (
+    <View style={styles.stops}>
+      <View style={styles.link} />
+      {stops.map(({ kind, area, distance }) => (
+        <Row key={kind}>
+          <StopBadge kind={kind} />
+          <Fill>
+            <Text variant="small" muted>
+              {t(`offer.${kind}`)}
+            </Text>
+            <Text variant="title">{format.area(area)}</Text>
+          </Fill>
+          <View style={styles.distance}>
+            <Text variant="button" weight="bold">
+              {distance}
+            </Text>
+            <Text variant="small" muted>
+              {t(kind === 'pickup' ? 'offer.away' : 'offer.trip')}
+            </Text>
+          </View>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stops: { gap: space.m, paddingTop: space.l, borderTopWidth: 1, borderTopColor: colors.hairline },
+  link: { position: 'absolute', left: 17, top: 56, bottom: 40, width: 2, backgroundColor: colors.border },
+  distance: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,99 @@
+import { isBeforePickup, needsCode } from '@partner/domain/rules/stages';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SheetPanel } from '@/components/ui/SheetPanel';
+import { showToast } from '@/components/ui/toast';
+import { useAppState } from '@/hooks/useAppState';
+import type { Delivery } from '@/services/state';
+import { CodeSheet } from './CodeSheet';
+import { DemoRide } from './DemoRide';
+import { DetailsToggle } from './DetailsToggle';
+import { HandBackDialog } from './HandBackDialog';
+import { IssueSheet } from './IssueSheet';
+import { OrderDetails } from './OrderDetails';
+import { currentStop } from './progress';
+import { StepNotice } from './StepNotice';
+import { Stepper } from './Stepper';
+import { StopActions } from './StopActions';
+import { StopSummary } from './StopSummary';
+import { TooFarSheet } from './TooFarSheet';
+import { useOrderSteps } from './useOrderSteps';
+
+export function OrderSheet({ delivery }: { delivery: Delivery }) {
+  const { t } = useTranslation(['delivery', 'common']);
+  const navigation = useNavigation();
+  const { question, ask, take, close } = useOrderSteps();
+  const connected = useAppState((state) => state.connection === 'connected');
+  const inDemo = useAppState((state) => state.demo !== null);
+  const [detailed, setDetailed] = useState(false);
+  const [note, setNote] = useState('');
+  const { order, next, status } = delivery;
+  const stop = currentStop(delivery);
+  const openSupport = () => navigation.navigate('SupportChat', { orderId: order.id });
+
+  const reported = () => {
+    close();
+    setNote('');
+    if (connected) openSupport();
+    else showToast(t('issue.saved'));
+  };
+
+  const action = order.locked ? (
+    <Button icon="chatbubbles" label={t('locked.support')} onPress={openSupport} />
+  ) : (
+    next && (
+      <>
+        {inDemo && !needsCode(next) && <DemoRide to={stop.point} />}
+        <Button label={t(`action.${next}`)} onPress={() => take(next)} />
+      </>
+    )
+  );
+
+  return (
+    <>
+      <SheetPanel
+        top={<Stepper delivery={delivery} />}
+        action={action}
+        onDrag={(direction) => setDetailed(direction === 'up')}
+      >
+        <StepNotice delivery={delivery} />
+        <StopSummary
+          stop={stop}
+          task={t(`task.${stop.kind}`, {
+            items: t('common:items', { count: order.itemsCount }),
+            code: order.code,
+          })}
+        />
+        <DetailsToggle phone={stop.phone} open={detailed} onPress={() => setDetailed(!detailed)} />
+        {order.note && <Notice tone="neutral" icon="document-text-outline" text={order.note} />}
+        <StopActions stop={stop} onIssue={() => ask({ kind: 'issue' })} />
+        {detailed && <OrderDetails order={order} />}
+      </SheetPanel>
+
+      {question?.kind === 'code' && <CodeSheet stage={question.stage} onClose={close} />}
+      {question?.kind === 'too_far' && question.stage === next && (
+        <TooFarSheet
+          stop={stop}
+          distanceM={question.distanceM}
+          onOverride={(reason) => take(next, reason)}
+          onClose={close}
+        />
+      )}
+      {question?.kind === 'issue' && (
+        <IssueSheet
+          note={note}
+          onNote={setNote}
+          onReported={reported}
+          onHandBack={
+            isBeforePickup(status) && !delivery.refused?.late ? () => ask({ kind: 'hand_back' }) : undefined
+          }
+          onClose={close}
+        />
+      )}
+      {question?.kind === 'hand_back' && <HandBackDialog reason={note} onClose={close} />}
+    </>
+  );
+}
