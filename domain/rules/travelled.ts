@@ -21,7 +21,9 @@ function moveBetween(from: Fix, to: Fix): number {
 /** A leap that the next fix, or one soon after, mostly takes back. */
 function isSpike(before: Fix, fix: Fix, following: readonly Fix[]): boolean {
   const leap = moveBetween(before, fix);
-  return following.some((next, index) => (index === 0 || next.at - fix.at <= SPIKE_MS) && metresBetween(before, next) < leap / 2);
+  return following.some(
+    (next, index) => (index === 0 || next.at - fix.at <= SPIKE_MS) && metresBetween(before, next) < leap / 2,
+  );
 }
 
 /** The distance really ridden along `fixes` (oldest first), starting from `start`. */
@@ -32,10 +34,10 @@ export function travelledMetres(start: Fix, fixes: readonly Fix[]): number {
   for (const [index, fix] of fixes.entries()) {
     if (isSpike(previous, fix, fixes.slice(index + 1, index + 1 + SPIKE_FIXES))) continue;
     const jumped = moveBetween(previous, fix) > (TOP_SPEED_M_S * (fix.at - previous.at)) / SECOND;
-    const move = jumped ? 0 : moveBetween(counted, fix);
+    const move = moveBetween(counted, fix);
     // Measuring goes on from where a jump landed, or the jump would be paid once enough time had passed.
-    if (jumped || move > 0) counted = fix;
-    total += move;
+    if (move > 0) counted = fix;
+    if (!jumped) total += move;
     previous = fix;
   }
   return total;

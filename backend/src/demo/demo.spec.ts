@@ -26,8 +26,19 @@ test('the newcomer gets first choice, and a sample rider delivers what they turn
   expect((await order()).status).toBe('offered');
   await newcomer.post(`/offers/${offer.id}/reject`);
   await newcomer.setOnline(false);
-  for (let ticks = 0; ticks < 400 && (await order()).status !== 'delivered'; ticks++) await tick();
-  expect(await order()).toMatchObject({ status: 'delivered', partnerName: expect.stringContaining('Sample Rider') });
+  const until = async (status) => {
+    for (let ticks = 0; ticks < 60 && (await order()).status !== status; ticks++) await tick();
+  };
+  await until('accepted');
+  // Staff move both stops close to the rider, which saves the test a long ride.
+  const { lat, lng } = (await order()).partner.position;
+  const stops = { pickupLat: lat + 0.001, pickupLng: lng, dropLat: lat, dropLng: lng };
+  await service.admin.ok('PATCH', `/ops/orders/${offer.orderId}`, stops);
+  await until('delivered');
+  expect(await order()).toMatchObject({
+    status: 'delivered',
+    partnerName: expect.stringContaining('Sample Rider'),
+  });
 });
 
 test('the real service has no demo route', async () => {
