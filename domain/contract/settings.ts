@@ -27,5 +27,6 @@ export interface PublicConfig extends Rates {
   helpline: string | null;
   mapboxToken: string | null;
   passkeys: boolean;
+  erasureDays: number;
   serverTime: IsoTime;
 }

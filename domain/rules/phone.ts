@@ -1,4 +1,3 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { compact } from './digits.ts';
 import { clean, refused, type Parsed } from './parsed.ts';
 
@@ -13,7 +12,7 @@ export function parseContactPhone(text: string): Parsed<string> {
 /** A number that can receive a text. */
 export function parseMobilePhone(text: string): Parsed<string> {
   const phone = parseContactPhone(text);
-  return !phone.ok || parsePhoneNumberFromString(phone.value)?.isValid() ? phone : refused('not_a_mobile');
+  return !phone.ok || /^\+91[6-9]/.test(phone.value) ? phone : refused('not_a_mobile');
 }
 
 export const formatPhone = (phone: string): string => `+91 ${phone.slice(-10, -5)} ${phone.slice(-5)}`;

@@ -1,12 +1,21 @@
 import polyline from '@mapbox/polyline';
 import { expect, test } from 'vitest';
+import { parseAllottedMobile } from './allotted-mobile.ts';
 import { parseCoordinates } from './coordinates.ts';
 import { areaName, nearestPlace, PLACES } from './malda/places.ts';
 import { checkServiceArea } from './malda/service-area.ts';
 import { parseContactPhone, parseMobilePhone } from './phone.ts';
 import { parseRoute } from './route.ts';
 
-test.each(['9832012345', '+91 98320 12345', '098320-12345', '919832012345', '0091 9832012345', '৯৮৩২০ ১২৩৪৫', '\u202a+91 98320 12345\u202c'])('%s is one mobile number', (text) => {
+test.each([
+  '9832012345',
+  '+91 98320 12345',
+  '098320-12345',
+  '919832012345',
+  '0091 9832012345',
+  '৯৮৩২০ ১২৩৪৫',
+  '\u202a+91 98320 12345\u202c',
+])('%s is one mobile number', (text) => {
   expect(parseMobilePhone(text)).toEqual({ ok: true, value: '+919832012345' });
 });
 
@@ -14,6 +23,8 @@ test('ten digits that begin with 91 keep them, and a landline can be called but 
   expect(parseMobilePhone('9132012345').value).toBe('+919132012345');
   expect(parseContactPhone('03512 252000').value).toBe('+913512252000');
   expect(parseMobilePhone('03512 252000').cause).toBe('not_a_mobile');
+  expect(parseAllottedMobile('0612 2201234').cause).toBe('not_a_mobile');
+  expect(parseAllottedMobile('9132012345').ok).toBe(true);
   expect(parseMobilePhone('+880 1712 345678').cause).toBe('not_a_phone');
 });
 
@@ -55,8 +66,14 @@ test('every listed place is in the service area, is its own nearest, and has a B
 });
 
 test('a route must run from the pickup to the drop', () => {
-  const [pickup, drop] = [{ lat: 25, lng: 88.14 }, { lat: 25.03, lng: 88.16 }];
-  const encoded = polyline.encode([[25, 88.14], [25.03, 88.16]]);
+  const [pickup, drop] = [
+    { lat: 25, lng: 88.14 },
+    { lat: 25.03, lng: 88.16 },
+  ];
+  const encoded = polyline.encode([
+    [25, 88.14],
+    [25.03, 88.16],
+  ]);
   expect(parseRoute(encoded, pickup, drop).value).toEqual([pickup, drop]);
   for (const route of ['not a route', [pickup], [drop, pickup], [pickup, { lat: 0, lng: 0 }, drop]]) {
     expect(parseRoute(route, pickup, drop).cause).toBe('not_a_route');

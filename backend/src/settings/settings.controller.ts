@@ -18,11 +18,12 @@ export class SettingsController {
   @Get('config')
   @Public()
   async publicConfig(): Promise<PublicConfig> {
-    const { basePay, perKm, helpline } = await readSettings(this.database.db);
+    const { basePay, perKm, helpline, erasureDays } = await readSettings(this.database.db);
     return {
       basePay,
       perKm,
       helpline,
+      erasureDays,
       demo: this.config.mode === 'demo',
       mapboxToken: this.config.mapboxToken,
       passkeys: this.config.passkeys !== null,
