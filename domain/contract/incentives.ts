@@ -7,7 +7,7 @@ import {
   type PeakWindow,
 } from '../rules/incentives.ts';
 import { MAX_ADJUSTMENT } from '../rules/payouts.ts';
-import { decimal, instant, text, type IsoTime } from './fields.ts';
+import { decimal, instant, pageQuery, text, type IsoTime } from './fields.ts';
 
 interface IncentiveTerms {
   id: string;
@@ -34,6 +34,10 @@ export interface IncentiveScheme extends IncentiveTerms {
   started: number;
   achieved: number;
 }
+
+/** `current` leaves out the schemes that have ended. */
+export const incentivesQuery = pageQuery.extend({ current: z.stringbool().optional() });
+export type IncentivesQuery = z.output<typeof incentivesQuery>;
 
 const time = z.iso.time({ precision: -1 });
 const peakWindow = z.object({ from: time, to: time }).refine(({ from, to }) => from !== to, 'not_a_window');

@@ -14,7 +14,7 @@ export const moneyCauses = {
   not_an_ifsc: 'An IFSC has 4 letters, a zero, then 6 letters or digits, such as SBIN0001234.',
   not_an_account: 'An account number has 9 to 18 digits.',
   accounts_differ: 'The two account numbers differ.',
-  not_a_name: 'Enter the name in letters, as the bank has it.',
+  not_a_holder_name: 'Enter the name in letters, as the bank has it.',
   not_a_reference: 'A bank reference has 12 to 22 letters and digits.',
   not_a_window: 'Enter hours such as 12:00-14:00, 19:00-22:00.',
   ends_before_start: 'The end must be after the start, and in the future.',

@@ -40,3 +40,21 @@ export function inPeakHours(windows: readonly PeakWindow[], at: Instant): boolea
   const time = indiaClock(at).toISOString().slice(11, 16);
   return windows.some(({ from, to }) => (from < to ? time >= from && time < to : time >= from || time < to));
 }
+
+interface Standing {
+  startsAt: string;
+  endsAt: string;
+  target: number;
+  progress: number;
+}
+
+/** The running scheme with the fewest deliveries to go. A finished one shows only while no other is left. */
+export function currentIncentive<Scheme extends Standing>(
+  schemes: readonly Scheme[],
+  now: number,
+): Scheme | undefined {
+  const toGo = ({ target, progress }: Standing) => target - progress || MAX_TARGET + 1;
+  return schemes
+    .filter(({ startsAt, endsAt }) => Date.parse(startsAt) <= now && now < Date.parse(endsAt))
+    .sort((a, b) => toGo(a) - toGo(b))[0];
+}

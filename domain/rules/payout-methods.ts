@@ -42,7 +42,7 @@ export const parseBankReference = (text: string): Parsed<string> =>
 export function parseHolderName(text: string): Parsed<string> {
   const name = text.trim().replace(/\s+/g, ' ');
   if (name.length > MAX_NAME_LENGTH) return refused('too_long');
-  return matching(name, /^\p{L}[\p{L}\p{M}\u200c\u200d .,'’()/&-]*$/u, 'not_a_name');
+  return matching(name, /^\p{L}[\p{L}\p{M}\u200c\u200d .,'’()/&-]*$/u, 'not_a_holder_name');
 }
 
 export const maskAccount = (accountNumber: string): string => `••••${accountNumber.slice(-4)}`;

@@ -2,6 +2,8 @@ import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestj
 import { pageQuery, type Page, type PageQuery } from '@partner/domain/contract/fields';
 import {
   incentiveBody,
+  incentivesQuery,
+  type IncentivesQuery,
   type Incentive,
   type IncentiveScheme,
   type NewIncentive,
@@ -19,7 +21,7 @@ export class IncentivesController {
   @ForPartner()
   mine(
     @Caller() partner: PartnerCaller,
-    @Query({ schema: pageQuery }) query: PageQuery,
+    @Query({ schema: incentivesQuery }) query: IncentivesQuery,
   ): Promise<Page<Incentive>> {
     return this.incentives.forPartner(partner.id, query);
   }

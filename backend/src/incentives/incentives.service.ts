@@ -1,6 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@partner/domain/contract/fields';
-import type { Incentive, IncentiveScheme, NewIncentive } from '@partner/domain/contract/incentives';
+import type {
+  Incentive,
+  IncentiveScheme,
+  IncentivesQuery,
+  NewIncentive,
+} from '@partner/domain/contract/incentives';
 import { DAY } from '@partner/domain/rules/time';
 import { and, eq, gt, isNotNull, lt, type SQL } from 'drizzle-orm';
 import type { StaffCaller } from '../common/access.ts';
@@ -31,9 +36,9 @@ export class Incentives {
   ) {}
 
   /** Latest end first, leaving out those that ended before the partner joined. */
-  async forPartner(partnerId: string, query: PageQuery): Promise<Page<Incentive>> {
+  async forPartner(partnerId: string, query: IncentivesQuery): Promise<Page<Incentive>> {
     const { db } = this.database;
-    const { createdAt: joinedAt } = await this.partners.get(db, partnerId);
+    const since = query.current ? this.clock.now() : (await this.partners.get(db, partnerId)).createdAt;
     const pager = new Pager(query, incentives.endsAt, incentives.id);
     const rows = await db
       .select({ scheme: incentives, mine: incentiveProgress })
@@ -44,7 +49,7 @@ export class Incentives {
       )
       .where(
         and(
-          gt(incentives.endsAt, joinedAt),
+          gt(incentives.endsAt, since),
           lt(incentives.startsAt, this.clock.after(SHOWN_AHEAD_MS)),
           pager.where,
         ),
