@@ -82,6 +82,7 @@ export function createServices(device: Device): Services {
     timers.catchUp();
     await started;
     if (!sessions.current()) await sessions.restore();
+    sessions.current()?.realtime.revive();
     await (sessions.current()?.tracker.takeFixes(fixes) ?? device.location.stop());
   });
 

@@ -41,6 +41,7 @@ export const NO_PARTNER: PartnerSlice = {
   offer: null,
   delivery: null,
   outcome: null,
+  lastOrder: null,
   returnOrder: null,
   position: null,
   readiness: [],

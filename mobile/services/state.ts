@@ -101,9 +101,11 @@ export interface PartnerSlice {
   offer: LiveOffer | null;
   delivery: Delivery | null;
   outcome: Outcome | null;
+  /** The order that ended most recently, however it ended. */
+  lastOrder: Order | null;
   /** Goods to take back to the seller. It clears when the seller confirms. */
   returnOrder: Order | null;
-  /** The latest fix while on duty, however weak. */
+  /** The latest fix while on duty or taking goods back, however weak. */
   position: Fix | null;
   /** Gravest first. */
   readiness: ReadinessProblem[];

@@ -48,10 +48,11 @@ export async function openOrderBook(
 
   function publish() {
     const work = record.get();
-    const { outcome, returnOrder, actions } = work;
+    const { outcome, lastOrder, returnOrder, actions } = work;
     store.setState({
       delivery: project(work, sendingKey),
       outcome,
+      lastOrder,
       returnOrder,
       queuedActions: actions.length,
     });
@@ -84,6 +85,8 @@ export async function openOrderBook(
     if (change) emit('notice', { kind: 'order_changed', change });
     if (change || (hasEnded && order.status !== 'delivered')) alertInPocket(order);
     if (hasEnded) effects.ended();
+    // The goods of an earlier order may still be due back.
+    if (change === 'returned') effects.readState();
     effects.changed();
   }
 
@@ -117,7 +120,8 @@ export async function openOrderBook(
       const asked = revision;
       return async ({ activeOrder, lastOrder, returnOrder }: PartnerState) => {
         const isCurrent = asked === revision;
-        if (lastOrder) take(lastOrder);
+        // An order that was released and won again is both, under one version.
+        if (lastOrder && lastOrder.id !== activeOrder?.id) take(lastOrder);
         const knownId = record.get().order?.id;
         if (knownId && knownId !== activeOrder?.id) await read(knownId);
         if (activeOrder) take(activeOrder);

@@ -36,10 +36,11 @@ export interface Work {
   order: Order | null;
   actions: Action[];
   outcome: Outcome | null;
+  lastOrder: Order | null;
   returnOrder: Order | null;
 }
 
-export const NO_WORK: Work = { order: null, actions: [], outcome: null, returnOrder: null };
+export const NO_WORK: Work = { order: null, actions: [], outcome: null, lastOrder: null, returnOrder: null };
 
 const isStep = (action: Action): action is QueuedStep => action.kind === 'step';
 
@@ -107,10 +108,12 @@ export function withoutOrder(work: Work, ended: Order | null): Work {
 export function withOrder(work: Work, order: Order): Work {
   if (isActive(order.status)) return withProgress(work, order);
   const next = work.order?.id === order.id ? withoutOrder(work, order) : work;
+  const isNewest = (order.timestamps.accepted ?? '') >= (next.lastOrder?.timestamps.accepted ?? '');
   const otherReturn = next.returnOrder?.id === order.id ? null : next.returnOrder;
   return {
     ...next,
     outcome: next.outcome?.order.id === order.id ? { ...next.outcome, order } : next.outcome,
+    lastOrder: isNewest ? order : next.lastOrder,
     returnOrder: order.returnState === 'due' ? order : otherReturn,
   };
 }

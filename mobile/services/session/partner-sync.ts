@@ -42,7 +42,8 @@ export async function openPartnerSync(
       return ({ offer, order, online }: PingsAnswer) => {
         const known = book.get().order;
         const differs = known?.id !== order?.id || (order?.version ?? 0) > (known?.version ?? 0);
-        const isReturning = book.get().returnOrder !== null && store.getState().connection !== 'connected';
+        // The answer says nothing of goods on their way back to the seller.
+        const isReturning = book.get().returnOrder !== null;
         if (differs || isReturning || online !== record.get()?.online) lane.kick();
         // An offer that has become the order was won, and must not be reported as withdrawn.
         if (!order) takeOffer(offer);

@@ -34,10 +34,19 @@ export async function openTracker(
   let pingDue = 0;
   let beatDue = 0;
   let hadGap = false;
+  let stopped = false;
+
+  /** Off duty, the way back to a seller still needs a position on screen. Nothing is recorded. */
+  const showsWayBack = () => !stopped && store.getState().returnOrder !== null && device.isInFront();
 
   /** Starts or stops the source. A start that Android refused in the background is made up for in front. */
   const apply = () =>
-    lock.runExclusive(() => (cadence ? source()?.start(cadence) : source()?.stop())).catch(ignore);
+    lock
+      .runExclusive(() => {
+        const wanted = cadence ?? (showsWayBack() ? 'idle' : null);
+        return wanted ? source()?.start(wanted) : source()?.stop();
+      })
+      .catch(ignore);
 
   function noteLife() {
     const seen = lastSeen.get();
@@ -54,7 +63,7 @@ export async function openTracker(
     if (!next) {
       hadGap = false;
       lastSeen.set(null);
-      store.setState({ position: null });
+      if (!showsWayBack()) store.setState({ position: null });
     }
     void apply();
   }
@@ -78,7 +87,10 @@ export async function openTracker(
   }
 
   const stops = [
-    store.subscribe((state) => follow(cadenceOf(state))),
+    store.subscribe((state, before) => {
+      follow(cadenceOf(state));
+      if (!cadence && state.returnOrder?.id !== before.returnOrder?.id) void apply();
+    }),
     clock.onCorrected((byMs) => {
       pingDue = beatDue = 0;
       quietSince += byMs;
@@ -100,8 +112,8 @@ export async function openTracker(
     },
 
     async takeFixes(rawFixes: RawFix[]) {
-      if (!cadence) return apply();
-      const everyMs = PING_EVERY_MS[cadence];
+      if (!cadence && !showsWayBack()) return apply();
+      const everyMs = PING_EVERY_MS[cadence ?? 'idle'];
       const writes = [...rawFixes]
         .sort((a, b) => a.timestamp - b.timestamp)
         .flatMap(({ timestamp, ...raw }) => {
@@ -109,8 +121,9 @@ export async function openTracker(
           if (fix.at < (store.getState().position?.at ?? 0)) return [];
           quietSince = Math.max(quietSince, fix.at);
           store.setState({ position: fix });
-          return keep(fix, everyMs) ?? [];
+          return (cadence && keep(fix, everyMs)) ?? [];
         });
+      if (!cadence) return;
       noteLife();
       // Weak fixes make no ping, but the server must still hear from the phone.
       if (writes.length === 0 && clock.now() < Math.max(pingDue, beatDue - TOLERANCE_MS)) return;
@@ -138,7 +151,9 @@ export async function openTracker(
 
     stop() {
       for (const stop of stops) stop();
+      stopped = true;
       follow(null);
+      void apply();
     },
   };
 }
