@@ -29,7 +29,11 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  { ignores: ['mobile/**', 'console/**'], extends: [typescript.configs.recommended] },
+  {
+    ignores: ['mobile/**', 'console/**'],
+    extends: [typescript.configs.recommended],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
   { rules: { eqeqeq: ['error', 'smart'], 'no-var': 'error', 'prefer-const': 'error' } },
   {
     files: ['mobile/**/*.{ts,tsx}', 'console/**/*.{ts,tsx}'],

@@ -48,6 +48,8 @@ export async function startService({ config: changes = {}, jobs = false, clock =
 
   async function listen(port) {
     const app = await createApp({ config, database, clock });
+    // Client and server share this event loop, so a busy test would lose the race with an idle time-out.
+    app.getHttpServer().keepAliveTimeout = 0;
     await app.listen(port, '127.0.0.1');
     if (jobs) app.get(Scheduler).start();
     return app;
