@@ -3,6 +3,7 @@ import { pickupOf } from '@partner/domain/rules/geo';
 import { cancelledMetres, payFor } from '@partner/domain/rules/pay';
 import { isActive, isBeforePickup, isOpen } from '@partner/domain/rules/stages';
 import { travelledMetres } from '@partner/domain/rules/travelled';
+import { and, eq, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
 import { DomainEvents } from '../common/domain-events.ts';
 import { Refusal } from '../common/refusal.ts';
@@ -13,6 +14,7 @@ import { OrderCodes } from './order-codes.service.ts';
 import { lockRide, lockWithWinner } from './order-queries.ts';
 import { OrderRecords, type Actor } from './order-records.service.ts';
 import { orderCode, paySum, type Ride } from './order-views.ts';
+import { orderFlags } from './orders.table.ts';
 
 /** Every way in which a ride ends short of delivery, and what each pays. */
 @Injectable()
@@ -25,7 +27,13 @@ export class Endings {
     private readonly ledger: Ledger,
   ) {}
 
-  async close(tx: Tx, orderId: string, outcome: 'cancelled' | 'failed', actor: Actor, reason: string): Promise<void> {
+  async close(
+    tx: Tx,
+    orderId: string,
+    outcome: 'cancelled' | 'failed',
+    actor: Actor,
+    reason: string,
+  ): Promise<void> {
     const { order, assignment } = await lockWithWinner(tx, orderId);
     if (!isOpen(order.status)) throw new Refusal('wrong_stage');
     const end = { endReason: reason, endedAt: this.clock.now() };
@@ -37,7 +45,10 @@ export class Endings {
       const ride: Ride = { order, assignment: { ...assignment, outcome, ...end } };
       const pay = await this.payForDistance(tx, ride);
       const returnState = isBeforePickup(order.status) ? null : 'due';
-      await this.records.saveRide(tx, ride, { order: { status: outcome, ...end }, assignment: { outcome, ...end, returnState, ...pay } });
+      await this.records.saveRide(tx, ride, {
+        order: { status: outcome, ...end },
+        assignment: { outcome, ...end, returnState, ...pay },
+      });
       await this.proposeWastedTrip(tx, ride);
       amount = pay?.earned;
     }
@@ -51,8 +62,19 @@ export class Endings {
     if (!isBeforePickup(order.status)) throw new Refusal('already_picked_up');
     const now = this.clock.now();
     await this.records.saveRide(tx, ride, {
-      order: { status: 'offered', queuedAt: now, offerRound: 0, nextRoundAt: null, ...this.codes.renewed(order, 'picked_up') },
-      assignment: { outcome: 'released', endedAt: now, endReason: reason, pickupCodeHash: order.pickupCodeHash },
+      order: {
+        status: 'offered',
+        queuedAt: now,
+        offerRound: 0,
+        nextRoundAt: null,
+        ...this.codes.renewed(order, 'picked_up'),
+      },
+      assignment: {
+        outcome: 'released',
+        endedAt: now,
+        endReason: reason,
+        pickupCodeHash: order.pickupCodeHash,
+      },
     });
     await this.proposeWastedTrip(tx, ride);
     await this.records.log(tx, order.id, 'released', actor, { reason });
@@ -65,14 +87,30 @@ export class Endings {
     const pay = await this.payForDistance(tx, ride);
     if (!pay) return;
     await this.records.saveRide(tx, ride, { assignment: pay });
-    await this.records.log(tx, orderId, 'topped_up', {}, { amount: pay.earned - ride.assignment.earned });
+    const amount = pay.earned - ride.assignment.earned;
+    await this.records.log(tx, orderId, 'topped_up', {}, { amount });
+    // What late steps proposed is now partly paid.
+    await tx
+      .update(orderFlags)
+      .set({ proposedAmount: sql`nullif(greatest(${orderFlags.proposedAmount} - ${amount}, 0), 0)` })
+      .where(
+        and(
+          eq(orderFlags.orderId, orderId),
+          eq(orderFlags.partnerId, partnerId),
+          eq(orderFlags.kind, 'pay_review'),
+        ),
+      );
   }
 
   async confirmReturn(tx: Tx, orderId: string): Promise<void> {
     const { order, assignment } = await lockWithWinner(tx, orderId);
     if (!assignment?.returnState) throw new Refusal('wrong_stage');
     if (assignment.returnState === 'done') return;
-    await this.records.saveRide(tx, { order, assignment }, { assignment: { returnState: 'done', returnedAt: this.clock.now() } });
+    await this.records.saveRide(
+      tx,
+      { order, assignment },
+      { assignment: { returnState: 'done', returnedAt: this.clock.now() } },
+    );
     await this.records.log(tx, orderId, 'returned', {});
     // The way back is taken to be as long as the way out.
     const proposedAmount = assignment.earned - order.basePay || null;
@@ -85,7 +123,11 @@ export class Endings {
     if (!stageTimes.picked_up || !endedAt || outcome === 'delivered') return null;
     const start = { ...pickupOf(order), accuracyM: 0, at: Date.parse(stageTimes.picked_up) };
     const travelledM = travelledMetres(start, await fixesOf(tx, assignment, new Date(start.at), endedAt));
-    const earnedM = cancelledMetres({ travelledM, tripM: order.tripM, reachedDrop: Boolean(stageTimes.at_drop) });
+    const earnedM = cancelledMetres({
+      travelledM,
+      tripM: order.tripM,
+      reachedDrop: Boolean(stageTimes.at_drop),
+    });
     const earned = payFor(earnedM, order);
     if (earned <= assignment.earned) return null;
     await this.ledger.post(tx, {
@@ -102,6 +144,7 @@ export class Endings {
   }
 
   private async proposeWastedTrip(tx: Tx, { order, assignment }: Ride): Promise<void> {
-    if (order.status === 'at_pickup') await this.records.flag(tx, assignment, { kind: 'wasted_trip', proposedAmount: order.basePay });
+    if (order.status === 'at_pickup')
+      await this.records.flag(tx, assignment, { kind: 'wasted_trip', proposedAmount: order.basePay });
   }
 }

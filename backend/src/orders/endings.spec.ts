@@ -9,13 +9,22 @@ async function rideAt(status) {
   const rider = await service.rider();
   const order = await service.admin.createOrder();
   await rider.carry(order, status);
-  return { rider, order, balance: async () => (await rider.get('/earnings')).balance, attention: async () => (await service.admin.order(order)).attention };
+  return {
+    rider,
+    order,
+    balance: async () => (await rider.get('/earnings')).balance,
+    attention: async () => (await service.admin.order(order)).attention,
+  };
 }
 
 /** Lets ten seconds pass for each distance north of the pickup, and gives the fixes unsent. */
 function ride(rider, order, distances) {
   service.clock.advance(distances.length * 10 * SECOND + SECOND);
-  return distances.map((metres, index) => rider.fix(north(PICKUP, metres), (distances.length - index - 1) * 10 * SECOND + SECOND / 2, { orderId: order.id }));
+  return distances.map((metres, index) =>
+    rider.fix(north(PICKUP, metres), (distances.length - index - 1) * 10 * SECOND + SECOND / 2, {
+      orderId: order.id,
+    }),
+  );
 }
 
 const steady = (count) => Array.from({ length: count }, (_, index) => (index + 1) * 100);
@@ -30,20 +39,32 @@ test('before pickup nothing is paid, and an arrival earns a proposed adjustment 
   const { rider, order, balance } = await rideAt('at_pickup');
   const socket = await rider.connect();
   const { attention } = await service.admin.act(order, 'cancel', { reason: 'Shop shut' });
-  expect(await socket.next('order:update')).toMatchObject({ status: 'cancelled', endReason: 'Shop shut', earned: 0, returnState: null });
+  expect(await socket.next('order:update')).toMatchObject({
+    status: 'cancelled',
+    endReason: 'Shop shut',
+    earned: 0,
+    returnState: null,
+  });
   expect(attention).toMatchObject([{ kind: 'wasted_trip', proposedAmount: 2500 }]);
-  const pay = () => service.admin.send('POST', `/ops/attention/${attention[0].flagId}/resolve`, { reason: 'Wasted trip', amount: 2500 });
+  const pay = () =>
+    service.admin.send('POST', `/ops/attention/${attention[0].flagId}/resolve`, {
+      reason: 'Wasted trip',
+      amount: 2500,
+    });
   expect((await Promise.all([pay(), pay()])).map(({ status }) => status).sort()).toEqual([200, 409]);
   expect(await balance()).toBe(2500);
 });
 
-test.each(['cancel', 'fail'])('to %s after pickup pays base plus the distance ridden, without GPS jumps', async (action) => {
-  const { rider, order, balance } = await rideAt('picked_up');
-  await rider.upload(ride(rider, order, [...steady(10), 30_000, 1000, 1030, 980, 1020]));
-  await service.admin.act(order, action);
-  expect(await balance()).toBe(2500 + 800);
-  expect((await rider.get('/earnings/summary')).deliveriesToday).toBe(0);
-});
+test.each(['cancel', 'fail'])(
+  'to %s after pickup pays base plus the distance ridden, without GPS jumps',
+  async (action) => {
+    const { rider, order, balance } = await rideAt('picked_up');
+    await rider.upload(ride(rider, order, [...steady(10), 30_000, 1000, 1030, 980, 1020]));
+    await service.admin.act(order, action);
+    expect(await balance()).toBe(2500 + 800);
+    expect((await rider.get('/earnings/summary')).deliveriesToday).toBe(0);
+  },
+);
 
 test('reaching the drop pays the whole trip, and more than the trip is paid and flagged', async () => {
   const atDrop = await rideAt('at_drop');
@@ -76,8 +97,13 @@ test('the goods go back until the seller confirms on the slip', async () => {
   const { rider, order, attention } = await rideAt('at_drop');
   expect((await service.nobody.send('POST', `${slipOf(order)}/return`)).status).toBe(409);
   await service.admin.act(order, 'fail');
-  expect((await rider.state()).returnOrder).toMatchObject({ id: order.id, sellerPhone: '+919832055501', customerPhone: null });
-  for (let taps = 0; taps < 2; taps++) expect((await service.nobody.post(`${slipOf(order)}/return`)).returnState).toBe('done');
+  expect((await rider.state()).returnOrder).toMatchObject({
+    id: order.id,
+    sellerPhone: '+919832055501',
+    customerPhone: null,
+  });
+  for (let taps = 0; taps < 2; taps++)
+    expect((await service.nobody.post(`${slipOf(order)}/return`)).returnState).toBe('done');
   expect((await rider.state()).returnOrder).toBeNull();
   expect(await attention()).toMatchObject([{ kind: 'return_ride', proposedAmount: 3200 }]);
 });
@@ -89,9 +115,24 @@ test('steps queued for a cancelled order are refused, kept as evidence and ask f
     expect((await rider.step(order, stage, {}, { key: stage })).body.code).toBe('wrong_stage');
   }
   const { status, events } = await service.admin.order(order);
-  expect(events.filter(({ kind }) => kind === 'late_step').map(({ codeMatched }) => codeMatched)).toEqual([undefined, true, undefined, true]);
+  expect(events.filter(({ kind }) => kind === 'late_step').map(({ codeMatched }) => codeMatched)).toEqual([
+    undefined,
+    true,
+    undefined,
+    true,
+  ]);
   expect([status, await balance()]).toEqual(['cancelled', 0]);
   expect(await attention()).toMatchObject([{ kind: 'pay_review', proposedAmount: 5700 }]);
+});
+
+test('a pay review proposes only what late pings have not paid', async () => {
+  const { rider, order, balance, attention } = await rideAt('picked_up');
+  const queued = ride(rider, order, steady(10));
+  await service.admin.act(order, 'cancel');
+  await rider.step(order, 'at_drop');
+  await rider.upload(queued);
+  expect(await attention()).toMatchObject([{ kind: 'pay_review', proposedAmount: 5700 - (await balance()) }]);
+  expect(await balance()).toBe(3300);
 });
 
 test('a handed-back order goes to another partner with a new pickup code, out of the first one’s sight', async () => {
@@ -115,24 +156,47 @@ test('releasing a silent partner’s order needs a second, forced request', asyn
   const { order, attention } = await rideAt('accepted');
   service.clock.advance(3 * MINUTE);
   expect(await attention()).toMatchObject([{ kind: 'partner_silent' }]);
-  expect((await service.admin.send('POST', `/ops/orders/${order.id}/release`, { reason: 'No answer' })).body.code).toBe('partner_silent');
-  expect(await service.admin.act(order, 'release', { force: true })).toMatchObject({ status: 'offered', partnerId: null, attention: [] });
+  expect(
+    (await service.admin.send('POST', `/ops/orders/${order.id}/release`, { reason: 'No answer' })).body.code,
+  ).toBe('partner_silent');
+  expect(await service.admin.act(order, 'release', { force: true })).toMatchObject({
+    status: 'offered',
+    partnerId: null,
+    attention: [],
+  });
 });
 
 test('staff confirm a locked delivery for full pay, and the audit log has it', async () => {
   const { rider, order, attention } = await rideAt('at_drop');
-  for (let tries = 0; tries < 3; tries++) await rider.step(order, 'delivered', { code: wrongCode(order.deliveryOtp) });
+  for (let tries = 0; tries < 3; tries++)
+    await rider.step(order, 'delivered', { code: wrongCode(order.deliveryOtp) });
   expect(await attention()).toMatchObject([{ kind: 'locked' }]);
-  expect((await service.admin.send('POST', `/ops/orders/${order.id}/confirm`, { reason: 'Stale page', stage: 'picked_up' })).status).toBe(409);
+  expect(
+    (
+      await service.admin.send('POST', `/ops/orders/${order.id}/confirm`, {
+        reason: 'Stale page',
+        stage: 'picked_up',
+      })
+    ).status,
+  ).toBe(409);
   await service.admin.act(order, 'confirm', { stage: 'delivered', reason: 'Customer called' });
   expect(await rider.get('/earnings/summary')).toMatchObject({ balance: 5700, deliveriesToday: 1 });
-  expect((await service.admin.get('/ops/audit')).items[0]).toMatchObject({ username: 'admin', action: 'order.confirm', detail: { reason: 'Customer called' } });
+  expect((await service.admin.get('/ops/audit')).items[0]).toMatchObject({
+    username: 'admin',
+    action: 'order.confirm',
+    detail: { reason: 'Customer called' },
+  });
 });
 
 test('a reported issue alerts the console once', async () => {
   const { rider, order, attention } = await rideAt('at_pickup');
   const socket = await service.admin.connect();
-  for (let sends = 0; sends < 2; sends++) await rider.post(`/orders/${order.id}/issues`, { reason: 'seller_closed', note: 'শাটার নামানো' }, { key: 'once' });
+  for (let sends = 0; sends < 2; sends++)
+    await rider.post(
+      `/orders/${order.id}/issues`,
+      { reason: 'seller_closed', note: 'শাটার নামানো' },
+      { key: 'once' },
+    );
   while (!(await socket.next('ops:changed')).includes('attention'));
   expect(await attention()).toMatchObject([{ kind: 'issue', issue: 'seller_closed', note: 'শাটার নামানো' }]);
   expect((await service.admin.order(order)).events.filter(({ kind }) => kind === 'issue')).toHaveLength(1);
