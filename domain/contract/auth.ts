@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { parseAllottedMobile } from '../rules/allotted-mobile.ts';
 import { parseCode } from '../rules/digits.ts';
 import type { StaffRole } from '../rules/partners.ts';
-import { parseMobilePhone } from '../rules/phone.ts';
 import { MAX_PASSWORD_LENGTH } from '../rules/staff.ts';
 import { text, typed, type IsoTime } from './fields.ts';
 
-export const otpRequestBody = z.object({ phone: typed(parseMobilePhone) });
+export const otpRequestBody = z.object({ phone: typed(parseAllottedMobile) });
 
 export interface OtpRequested {
   /** `office`: no SMS gateway is set up, so an admin issues the code. */
@@ -23,7 +23,10 @@ export interface Tokens {
   partnerId: string;
 }
 
-export const staffSignInBody = z.object({ username: text(60).toLowerCase(), password: z.string().max(MAX_PASSWORD_LENGTH) });
+export const staffSignInBody = z.object({
+  username: text(60).toLowerCase(),
+  password: z.string().max(MAX_PASSWORD_LENGTH),
+});
 
 export interface StaffSession {
   token: string;
@@ -37,7 +40,11 @@ export interface IssuedCode {
   expiresAt: IsoTime;
 }
 
-const encoded = (max: number) => z.string().max(max).regex(/^[\w=-]+$/);
+const encoded = (max: number) =>
+  z
+    .string()
+    .max(max)
+    .regex(/^[\w=-]+$/);
 const credential = z.object({ id: encoded(1400), rawId: encoded(1400), type: z.literal('public-key') });
 const clientDataJSON = encoded(4000);
 

@@ -17,7 +17,7 @@ export const accountRefusals = {
 } as const;
 
 export const accountCauses = {
-  not_a_name: 'Write the name in letters, as on the identity card.',
+  not_a_full_name: 'Write the name in letters, as on the identity card.',
   not_a_date: 'Write the date as day, month and four-digit year, such as 25/12/1995.',
   impossible_date: 'There is no such day in the calendar. Write the day first, then the month.',
   future_date: 'This date is in the future.',

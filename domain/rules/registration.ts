@@ -16,7 +16,7 @@ export function parseName(text: string): Parsed<string> {
     .trim();
   if (name === '') return refused('required');
   if (name.length > MAX_NAME_LENGTH) return refused('too_long');
-  return /^\p{L}[\p{L}\p{M}\u200c\u200d .,:'’()/-]+$/u.test(name) ? clean(name) : refused('not_a_name');
+  return /^\p{L}[\p{L}\p{M}\u200c\u200d .,:'’()/-]+$/u.test(name) ? clean(name) : refused('not_a_full_name');
 }
 
 const MONTH_NAMES = [
@@ -86,9 +86,7 @@ export function parseVehicleNumber(text: string, vehicleType: VehicleType | null
 }
 
 export const formatVehicleNumber = (plate: string): string =>
-  plate
-    .replace(/^([A-Z]{2}\d{2})(\d+)$/, '$1 $2')
-    .replace(/(\d)(?=[A-Z])|([A-Z])(?=\d)/g, '$1$2 ');
+  plate.replace(/^([A-Z]{2}\d{2})(\d+)$/, '$1 $2').replace(/(\d)(?=[A-Z])|([A-Z])(?=\d)/g, '$1$2 ');
 
 /** As on Indian identity cards: DD/MM/YYYY. */
 export const formatBirthDate = (dob: Day): string => dob.split('-').reverse().join('/');

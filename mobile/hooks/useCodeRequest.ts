@@ -2,8 +2,10 @@ import type { OtpRequested } from '@partner/domain/contract/auth';
 import { MINUTE } from '@partner/domain/rules/time';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { hideToast, showError, showToast } from '@/components/ui/toast';
+import { showFormError } from '@/components/ui/form-errors';
+import { hideToast, showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { ApiError } from '@/services/api/api-error';
 
@@ -14,7 +16,7 @@ export interface SentCode {
   resendAt: number;
 }
 
-export function useCodeRequest() {
+export function useCodeRequest(form: UseFormReturn<{ phone: string }>) {
   const { t } = useTranslation('account');
   const { clock, session } = useServices();
   const [sent, setSent] = useState<SentCode | null>(null);
@@ -24,7 +26,7 @@ export function useCodeRequest() {
     onSuccess: ({ via, resendInMs }, phone) => setSent({ phone, via, resendAt: clock.now() + resendInMs }),
     onError: (error, phone): void => {
       const waitMs = error instanceof ApiError ? error.retryAfterMs : undefined;
-      if (!waitMs) return showError(error, () => request.mutate(phone));
+      if (!waitMs) return showFormError(form, error, () => request.mutate(phone));
       showToast(t('signIn.tooManyTexts', { count: Math.ceil(waitMs / MINUTE) }));
       // The office can still give a code, and the last text may yet arrive.
       setSent({ phone, via: 'office', resendAt: clock.now() + waitMs });

@@ -17,11 +17,10 @@ const fill = (template: string, values: Record<string, string>): string =>
 @Injectable()
 export class SmsGateway {
   private readonly logger = new Logger(SmsGateway.name);
-  /** The demo's numbers are made up but may well be someone's, so it never sends. */
   private readonly sms: Config['sms'];
 
   constructor(config: Config, database: Database, events: DomainEvents, limits: Limits) {
-    this.sms = config.mode === 'demo' ? null : config.sms;
+    this.sms = config.sms;
     const customerText = this.sms?.customerText;
     if (!customerText) return;
     events.on('customerCodeIssued', ({ tx, phone, orderCode, trackingUrl, deliveryOtp }) => {
@@ -46,7 +45,10 @@ export class SmsGateway {
   /** Whether the gateway took the text. The address holds a code and a password, so it is never logged. */
   private async send(phone: string, text: string): Promise<boolean> {
     const values = Object.entries({ phone, digits: phone.slice(-10), text });
-    const url = fill(this.sms?.url ?? '', Object.fromEntries(values.map(([name, value]) => [name, encodeURIComponent(value)])));
+    const url = fill(
+      this.sms?.url ?? '',
+      Object.fromEntries(values.map(([name, value]) => [name, encodeURIComponent(value)])),
+    );
     try {
       const answer = await fetch(url, { redirect: 'error', signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS) });
       await answer.body?.cancel();

@@ -1,11 +1,6 @@
-import { customType, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../database/columns.ts';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant, primaryId } from '../database/columns.ts';
 import { partners } from '../partners/partners.table.ts';
-
-const bytea = customType<{ data: Buffer; driverData: Uint8Array }>({
-  dataType: () => 'bytea',
-  fromDriver: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength),
-});
 
 /** Photos are rows, so that every process and every backup has them. */
 export const images = pgTable(
@@ -16,7 +11,7 @@ export const images = pgTable(
       .notNull()
       .references(() => partners.id),
     purpose: text({ enum: ['document', 'chat'] }).notNull(),
-    jpeg: bytea().notNull(),
+    jpeg: bytes().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.partnerId)],

@@ -7,6 +7,13 @@ import { containing, Pager } from '../common/paging.ts';
 import type { Db } from '../database/database.ts';
 import { auditLog } from './staff.table.ts';
 
+/** The console shows `order.show_code` as "Order: show code", and either spelling finds it. */
+const matching = (search: string) =>
+  or(
+    ilike(auditLog.username, containing(search)),
+    ilike(auditLog.action, containing(search.replace(/: */, '.').replace(/ +/g, '_'))),
+  );
+
 @Injectable()
 export class Audit {
   constructor(private readonly clock: Clock) {}
@@ -24,7 +31,6 @@ export class Audit {
 
   async list(db: Db, query: AuditQuery): Promise<Page<AuditEntry>> {
     const pager = new Pager(query, auditLog.createdAt, auditLog.id);
-    const pattern = query.search ? containing(query.search) : null;
     const rows = await db
       .select()
       .from(auditLog)
@@ -32,7 +38,7 @@ export class Audit {
         and(
           pager.where,
           query.subjectId ? eq(auditLog.subjectId, query.subjectId) : undefined,
-          pattern ? or(ilike(auditLog.username, pattern), ilike(auditLog.action, pattern)) : undefined,
+          query.search ? matching(query.search) : undefined,
         ),
       )
       .orderBy(...pager.orderBy)

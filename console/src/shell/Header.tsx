@@ -12,6 +12,7 @@ import { sentenceCase } from '@/lib/format';
 import type { Connection } from '@/lib/realtime';
 import { useStaff } from '@/lib/session';
 import { useStore } from '@/lib/store';
+import { OwnPasswordButton } from '@/staff/OwnPasswordButton';
 import { Button } from '@/ui/Button';
 import { Chip, CountBadge } from '@/ui/Chip';
 
@@ -63,6 +64,7 @@ export function Header({ connection, onMenu }: { connection: Connection; onMenu:
         <span className="block truncate font-medium">{staff?.username}</span>
         <span className="text-xs text-muted">{sentenceCase(staff?.role ?? '')}</span>
       </p>
+      <OwnPasswordButton />
       <Button small icon={logOutOutline} onClick={signOut}>
         <span className="max-sm:sr-only">Sign out</span>
       </Button>

@@ -12,6 +12,7 @@ import {
   walletOutline,
 } from 'ionicons/icons';
 import type { ComponentType } from 'react';
+import { PartnersBadge } from '@/partners/PartnersBadge';
 import { SupportBadge } from '@/support/SupportBadge';
 
 export interface Section {
@@ -47,7 +48,13 @@ export const SECTION_GROUPS: Record<string, Section[]> = {
       roles: ['support'],
       Badge: SupportBadge,
     },
-    { href: '/partners/', label: 'Partners', icon: bicycleOutline, roles: ['operations'] },
+    {
+      href: '/partners/',
+      label: 'Partners',
+      icon: bicycleOutline,
+      roles: ['operations'],
+      Badge: PartnersBadge,
+    },
   ],
   Money: [
     { href: '/payouts/', label: 'Payouts', icon: walletOutline, roles: ['operations'] },

@@ -16,10 +16,8 @@ import { useAppState } from '@/hooks/useAppState';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePasskeysAvailable, usePasskeySignIn } from '@/hooks/usePasskeys';
 import { useWording } from '@/hooks/useWording';
+import { LANGUAGE_NAMES } from '@/locales/language-names';
 import { colors, space } from '@/theme';
-
-/** Each in its own script, whichever is showing. */
-const LANGUAGE_NAMES = { bn: 'বাংলা', en: 'English' };
 
 interface PhoneStepProps {
   form: UseFormReturn<{ phone: string }>;
@@ -57,14 +55,25 @@ export function PhoneStep({ form, busy, onPhone }: PhoneStepProps) {
           />
           <Button label={t('common:continue')} onPress={submit} busy={busy} />
           {passkeysAvailable && (
-            <SoftButton kind="link" icon="finger-print" label={t('passkeys.signIn')} onPress={passkey.mutate} busy={passkey.isPending} />
+            <SoftButton
+              kind="link"
+              icon="finger-print"
+              label={t('passkeys.signIn')}
+              onPress={passkey.mutate}
+              busy={passkey.isPending}
+            />
           )}
         </>
       }
     >
       <Row wrap role="radiogroup" aria-label={t('signIn.language')} style={styles.languages}>
         {LANGUAGES.map((tag) => (
-          <FilterChip key={tag} label={LANGUAGE_NAMES[tag]} chosen={tag === language} onPress={() => setLanguage(tag)} />
+          <FilterChip
+            key={tag}
+            label={LANGUAGE_NAMES[tag]}
+            chosen={tag === language}
+            onPress={() => setLanguage(tag)}
+          />
         ))}
       </Row>
       {endedBy && <Notice text={wording.error({ code: endedBy })} />}

@@ -134,7 +134,7 @@ export const refusals: Record<keyof typeof accountRefusals, string> = {
 };
 
 export const causes: Record<keyof typeof accountCauses, string> = {
-  not_a_name: 'পরিচয়পত্রে যেমন আছে, সেভাবে অক্ষরে নাম লিখুন।',
+  not_a_full_name: 'পরিচয়পত্রে যেমন আছে, সেভাবে অক্ষরে নাম লিখুন।',
   not_a_date: 'দিন, মাস আর চার অঙ্কের সাল লিখুন, যেমন 25/12/1995।',
   impossible_date: 'ক্যালেন্ডারে এমন তারিখ নেই। আগে দিন, তারপর মাস লিখুন।',
   future_date: 'এই তারিখ এখনও আসেনি।',

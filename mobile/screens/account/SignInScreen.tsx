@@ -13,7 +13,7 @@ const DEMO_PHONE = '98320 00001';
 export function SignInScreen() {
   const form = useForm({ defaultValues: { phone: '' } });
   const demo = useAppState((state) => state.config?.demo);
-  const { sent, request, busy, changeNumber } = useCodeRequest();
+  const { sent, request, busy, changeNumber } = useCodeRequest(form);
 
   useEffect(() => {
     if (demo && form.getValues('phone') === '') form.setValue('phone', DEMO_PHONE);
@@ -28,7 +28,13 @@ export function SignInScreen() {
   });
 
   return sent ? (
-    <CodeStep key={sent.resendAt} sent={sent} resending={busy} onResend={() => request(sent.phone)} onBack={changeNumber} />
+    <CodeStep
+      key={sent.resendAt}
+      sent={sent}
+      resending={busy}
+      onResend={() => request(sent.phone)}
+      onBack={changeNumber}
+    />
   ) : (
     <PhoneStep form={form} busy={busy} onPhone={request} />
   );
