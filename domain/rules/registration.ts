@@ -38,8 +38,13 @@ const monthNamed = (word: string) => MONTH_NAMES.findIndex((name) => name.test(w
 
 /** Day, month and year as typed. All-digit dates are read day first, as in India, unless the year leads. */
 function dateParts(text: string): string[] {
-  const unbroken = /^(\d\d)(\d\d)(\d{4})$/.exec(text);
-  if (unbroken) return unbroken.slice(1);
+  // Eight digits are never ambiguous: with the year first, a month stands where 19 or 20 would.
+  if (/^\d{8}$/.test(text)) {
+    const dayFirst = /^\d{4}(19|20)/.test(text) || !/^(19|20)/.test(text);
+    return dayFirst
+      ? [text.slice(0, 2), text.slice(2, 4), text.slice(4)]
+      : [text.slice(6), text.slice(4, 6), text.slice(0, 4)];
+  }
   const parts = text.replace(/(\d)(st|nd|rd|th|ই|শে|লা|রা|ঠা)/, '$1').match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
   const [first = '', second = '', ...rest] = parts;
   if (monthNamed(first)) return [second, first, ...rest];
@@ -82,7 +87,14 @@ export function parseVehicleNumber(text: string, vehicleType: VehicleType | null
   if (!hasMotor(vehicleType)) return clean(null);
   const plate = compact(text).toUpperCase();
   if (plate === '') return refused('required');
-  return PLATE.test(plate) ? clean(plate) : refused('not_a_plate');
+  if (!PLATE.test(plate)) return refused('not_a_plate');
+  // People leave out the leading zeros of the last four digits.
+  return clean(
+    plate.replace(
+      /(\d[A-Z]+)(\d{1,3})$/,
+      (_, series: string, serial: string) => series + serial.padStart(4, '0'),
+    ),
+  );
 }
 
 export const formatVehicleNumber = (plate: string): string =>

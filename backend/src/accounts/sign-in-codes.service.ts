@@ -29,7 +29,7 @@ const TEXTS_TO_A_NUMBER = [
   { name: 'codes-an-hour', max: 5, windowMs: HOUR },
   { name: 'codes-a-day', max: 15, windowMs: DAY },
 ];
-const ALL_CODE_TEXTS = { name: 'code-texts', max: 1000, windowMs: HOUR };
+export const ALL_CODE_TEXTS = { name: 'code-texts', max: 1000, windowMs: HOUR };
 
 function randomCode(): string {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -79,7 +79,10 @@ export class SignInCodes {
     return this.database.transaction(async (tx) => {
       const issued = await this.save(tx, phone, 'office');
       if (!issued) throw new Error('An office code always replaces the earlier one');
-      const [partner] = await tx.select({ id: partners.id }).from(partners).where(and(eq(partners.phone, phone), isNull(partners.closedAt)));
+      const [partner] = await tx
+        .select({ id: partners.id })
+        .from(partners)
+        .where(and(eq(partners.phone, phone), isNull(partners.closedAt)));
       await this.audit.record(tx, admin, 'partner.issue_code', partner?.id ?? null);
       return { phone, code: issued.code, expiresAt: issued.expiresAt.toISOString() };
     });
@@ -119,8 +122,13 @@ export class SignInCodes {
       await tx.update(signInCodes).set({ usedBy, resendAt: this.clock.now() }).where(live);
       return null;
     }
-    await tx.update(signInCodes).set({ triesLeft: sql`${signInCodes.triesLeft} - 1` }).where(live);
-    return new Refusal('wrong_code', { attemptsLeft: Math.max(...codes.map(({ triesLeft }) => triesLeft)) - 1 });
+    await tx
+      .update(signInCodes)
+      .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
+      .where(live);
+    return new Refusal('wrong_code', {
+      attemptsLeft: Math.max(...codes.map(({ triesLeft }) => triesLeft)) - 1,
+    });
   }
 
   /** Nothing when an earlier code stays because it fails `replaceable`. */
@@ -136,7 +144,11 @@ export class SignInCodes {
     const [saved] = await tx
       .insert(signInCodes)
       .values({ phoneHash: this.keys.hash('sign-in-phone', phone), via, ...fresh })
-      .onConflictDoUpdate({ target: [signInCodes.phoneHash, signInCodes.via], set: fresh, setWhere: replaceable })
+      .onConflictDoUpdate({
+        target: [signInCodes.phoneHash, signInCodes.via],
+        set: fresh,
+        setWhere: replaceable,
+      })
       .returning();
     return saved && { ...saved, code };
   }
