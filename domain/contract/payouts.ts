@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseAllottedMobile } from '../rules/allotted-mobile.ts';
 import {
   MAX_PROVIDER_LENGTH,
   METHOD_KINDS,
@@ -10,7 +11,6 @@ import {
   type MethodKind,
 } from '../rules/payout-methods.ts';
 import { PAYOUT_STATUSES, type PayoutStatus } from '../rules/payouts.ts';
-import { parseMobilePhone } from '../rules/phone.ts';
 import { decimal, id, optionalText, pageQuery, typed, type IsoTime } from './fields.ts';
 
 declare module './events.ts' {
@@ -43,7 +43,7 @@ export const methodBody = z.object({
   accountNumber: typed(parseAccountNumber).nullish(),
   holderName: typed(parseHolderName).nullish(),
   ifsc: typed(parseIfsc).nullish(),
-  walletPhone: typed(parseMobilePhone).nullish(),
+  walletPhone: typed(parseAllottedMobile).nullish(),
   walletProvider: optionalText(MAX_PROVIDER_LENGTH),
   isDefault: z.boolean().optional(),
 });

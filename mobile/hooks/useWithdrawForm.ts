@@ -14,7 +14,7 @@ import { useToday } from './useToday';
 export function useWithdrawForm(onRequested: (payout: Payout) => void) {
   const { api } = useServices();
   const summary = useQuery({
-    queryKey: ['/earnings/summary'],
+    queryKey: ['earnings', 'summary'],
     queryFn: () => api.get<EarningsSummary>('/earnings/summary'),
   });
   const methods = usePayoutMethods();

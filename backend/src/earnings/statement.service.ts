@@ -1,6 +1,7 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import type { StatementQuery, StatementRow, StatementTotals } from '@partner/domain/contract/earnings';
 import type { Page } from '@partner/domain/contract/fields';
+import { STATEMENT_FIGURES } from '@partner/domain/rules/statement';
 import { indiaWeek, shiftDay, type Day } from '@partner/domain/rules/time';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
@@ -14,16 +15,7 @@ import { partnerMatches } from './partner-search.ts';
 
 const ROWS_PER_STEP = 100;
 
-const COLUMNS = {
-  opening: 'Opening',
-  basePay: 'Delivery pay',
-  incentives: 'Incentives',
-  adjustments: 'Adjustments',
-  payouts: 'Payouts',
-  refunds: 'Refunds',
-  closing: 'Closing',
-} as const;
-const FIGURES = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
+const FIGURES = STATEMENT_FIGURES.map(({ name }) => name);
 
 const sum = (filter: SQL) => sql`coalesce(sum(amount) filter (where ${filter}), 0)::float8`;
 
@@ -103,7 +95,13 @@ export class Statement {
     ];
     const lines: string[] = [];
     for await (const rows of this.steps(week)) lines.push(csvLines(rows.map(cells)));
-    const header = ['Partner', 'Phone', 'Deliveries', ...Object.values(COLUMNS), 'Reconciles'];
+    const header = [
+      'Partner',
+      'Phone',
+      'Deliveries',
+      ...STATEMENT_FIGURES.map(({ label }) => label),
+      'Reconciles',
+    ];
     return csvFile(`statement-${week}`, header, lines);
   }
 

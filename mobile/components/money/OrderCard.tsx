@@ -1,4 +1,3 @@
-import type { Order } from '@partner/domain/contract/orders';
 import { formatRupees } from '@partner/domain/rules/money';
 import { isActive } from '@partner/domain/rules/stages';
 import { useTranslation } from 'react-i18next';
@@ -7,16 +6,17 @@ import { StatusChip } from '@/components/ui/Chip';
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import type { PastOrder } from '@/hooks/useOrderHistory';
 import { colors, type Tone } from '@/theme';
 
-const TONES: Partial<Record<Order['status'], Tone>> = {
+const TONES: Partial<Record<PastOrder['status'], Tone>> = {
   delivered: 'good',
   cancelled: 'bad',
   failed: 'bad',
   released: 'neutral',
 };
 
-export function OrderCard({ order, onPress }: { order: Order; onPress?: () => void }) {
+export function OrderCard({ order, onPress }: { order: PastOrder; onPress?: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const pay = isActive(order.status) ? order.payout : order.earned;

@@ -1,6 +1,4 @@
-import type { Order } from '@partner/domain/contract/orders';
 import { ACTIVE_STATUSES, isActive } from '@partner/domain/rules/stages';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { OrderCard } from '@/components/money/OrderCard';
 import { PayCard } from '@/components/money/PayCard';
@@ -12,13 +10,13 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SoftButton } from '@/components/ui/SoftButton';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/contexts/ServicesContext';
+import { usePastOrder, type PastOrder } from '@/hooks/useOrderHistory';
 import type { ScreenProps } from '@/navigation/types';
 
 const GOOD_STEPS = [...ACTIVE_STATUSES, 'delivered'] as const;
 const BAD_ENDS = ['cancelled', 'failed', 'released'] as const;
 
-function Pay({ order }: { order: Order }) {
+function Pay({ order }: { order: PastOrder }) {
   const { t } = useTranslation('money');
   if (isActive(order.status)) {
     return (
@@ -36,9 +34,9 @@ function Pay({ order }: { order: Order }) {
   );
 }
 
-function Details({ order }: { order: Order }) {
+function Details({ order }: { order: PastOrder }) {
   const { t } = useTranslation(['money', 'common']);
-  const step = (status: Order['status']) => ({
+  const step = (status: PastOrder['status']) => ({
     label: t(`common:status.${status}`),
     at: order.timestamps[status],
   });
@@ -72,14 +70,8 @@ function Details({ order }: { order: Order }) {
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation('money');
-  const { api } = useServices();
   const { orderId } = route.params;
-  const query = useQuery({
-    queryKey: ['/orders', orderId],
-    queryFn: () => api.get<Order>(`/orders/${encodeURIComponent(orderId)}`),
-    // While it is under way it names the customer, who must not stay on the phone after the order.
-    meta: { persist: false },
-  });
+  const query = usePastOrder(orderId);
   return (
     <Screen
       flush

@@ -1,5 +1,3 @@
-import type { Page } from '@partner/domain/contract/fields';
-import type { Order } from '@partner/domain/contract/orders';
 import type { Day } from '@partner/domain/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,14 +9,14 @@ import { PagedList } from '@/components/money/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { usePages } from '@/hooks/usePages';
+import { useOrderHistory } from '@/hooks/useOrderHistory';
 import { space } from '@/theme';
 
 export function OrdersScreen() {
   const { t } = useTranslation(['money', 'common']);
   const { navigate } = useNavigation();
   const [day, setDay] = useState<Day>();
-  const query = usePages<Page<Order>>('/orders', { day });
+  const query = useOrderHistory(day);
 
   return (
     <Screen flush scroll={false} header={<TabHeader title={t('common:tabs.Orders')} />}>

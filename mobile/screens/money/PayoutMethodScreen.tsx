@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { LeaveGuard } from '@/components/LeaveGuard';
 import { MethodFields, type MethodValues } from '@/components/money/MethodFields';
 import { Button } from '@/components/ui/Button';
 import { FilterChip } from '@/components/ui/Chip';
@@ -84,6 +85,7 @@ function MethodForm({ method }: { method?: PayoutMethod }) {
       <Text variant="small" muted>
         {t('methods.review')}
       </Text>
+      <LeaveGuard unsaved={form.formState.isDirty && !save.isSuccess} />
     </Screen>
   );
 }
