@@ -1,6 +1,6 @@
 @import 'tailwindcss' source('..');
 
-@theme {
+@theme static {
   --color-*: initial;
   --color-white: #ffffff;
   --color-brand: #2e7d32;
@@ -20,6 +20,11 @@
   --color-waiting-fill: #fef3c7;
   --color-bad: #b91c1c;
   --color-bad-fill: #fee2e2;
+  --color-pickup: #e64a19;
+  --color-drop: #2e7d32;
+  --color-partner: #1976d2;
+  --color-land: #eef2ec;
+  --color-grid: #e1e7de;
   --font-sans: 'Outfit Variable', 'Noto Sans Bengali', system-ui, sans-serif;
   --font-phone: system-ui, sans-serif;
   --shadow-float: 0 2px 4px rgb(0 0 0 / 10%);
@@ -62,4 +67,21 @@
   .ionicon-stroke-width {
     @apply stroke-current stroke-32;
   }
+}
+
+/* Outside a layer, because Leaflet's own sheet is. */
+.map .leaflet-container {
+  @apply bg-land text-xs;
+  font-family: inherit;
+}
+.map .leaflet-tooltip {
+  @apply w-max max-w-64 rounded-lg border-0 px-2.5 text-sm whitespace-pre-line text-ink shadow-float;
+}
+.map .leaflet-control-attribution a {
+  @apply text-ink underline;
+}
+.map-grid {
+  background:
+    linear-gradient(var(--color-grid) 1px, transparent 0) 0 0 / 64px 64px,
+    linear-gradient(90deg, var(--color-grid) 1px, transparent 0) 0 0 / 64px 64px;
 }

@@ -1,3 +1,4 @@
+import { HOUR } from '@partner/domain/rules/time';
 import { http, isRefusal, newKey, type HttpRequest } from './http';
 import { readAgain } from './query-client';
 import { expireSession, session } from './session';
@@ -25,7 +26,17 @@ async function authorised<T>(path: string, request: HttpRequest = {}): Promise<T
 }
 
 /** The keys of writes not yet seen to succeed. The same write again reuses its key; an edited one gets a new key. */
-const unsettled = new Map<string, string>();
+const unsettled = new Map<string, { key: string; triedAt: number }>();
+
+/** After this long without a try, the same write is taken to be meant a second time. */
+const RETRY_WINDOW_MS = HOUR;
+
+function keyFor(action: string): string {
+  const last = unsettled.get(action);
+  const key = last && Date.now() - last.triedAt < RETRY_WINDOW_MS ? last.key : newKey();
+  unsettled.set(action, { key, triedAt: Date.now() });
+  return key;
+}
 
 const contentOf = (body: unknown) =>
   body instanceof FormData
@@ -36,8 +47,7 @@ const write =
   (method: HttpRequest['method']) =>
   async <T = unknown>(path: string, body?: unknown, options: { key?: string } = {}): Promise<T> => {
     const action = JSON.stringify([method, path, contentOf(body)]);
-    const key = options.key ?? unsettled.get(action) ?? newKey();
-    unsettled.set(action, key);
+    const key = options.key ?? keyFor(action);
     try {
       const answer = await authorised<T>(path, { method, body, headers: { 'Idempotency-Key': key } });
       unsettled.delete(action);

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@partner/domain/rules/time';
 
-const inIndia = (options: Intl.DateTimeFormatOptions) => {
-  const format = new Intl.DateTimeFormat('en-IN', { timeZone: 'Asia/Kolkata', ...options });
+const inIndia = (options: Intl.DateTimeFormatOptions, locale = 'en-IN') => {
+  const format = new Intl.DateTimeFormat(locale, { timeZone: 'Asia/Kolkata', ...options });
   return (at: Instant): string => format.format(new Date(at));
 };
 
@@ -13,6 +13,8 @@ export const formatDate = inIndia(DATE);
 export const formatTime = inIndia(TIME);
 export const formatSeconds = inIndia({ ...TIME, second: '2-digit' });
 export const formatDateTime = inIndia({ ...DATE, ...TIME });
+
+export const formatDateTimeInBengali = inIndia({ ...DATE, ...TIME }, 'bn-IN-u-nu-latn');
 
 export function formatDuration(ms: number): string {
   if (ms < MINUTE) return `${Math.max(0, Math.floor(ms / SECOND))} s`;

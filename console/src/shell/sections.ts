@@ -13,6 +13,7 @@ import {
 } from 'ionicons/icons';
 import type { ComponentType } from 'react';
 import { PartnersBadge } from '@/partners/PartnersBadge';
+import { AttentionBadge } from '@/attention/AttentionBadge';
 import { SupportBadge } from '@/support/SupportBadge';
 
 export interface Section {
@@ -38,7 +39,7 @@ export const SECTION_GROUPS: Record<string, Section[]> = {
     {
       href: '/attention/',
       label: 'Needs attention',
-      icon: alertCircleOutline,
+      icon: alertCircleOutline, Badge: AttentionBadge,
       roles: ['operations', 'support'],
     },
     {
@@ -68,8 +69,11 @@ export const SECTION_GROUPS: Record<string, Section[]> = {
   ],
 };
 
-/** Order pages belong to Dispatch. */
+const ORDER_FORMS = /^\/orders\/(new|correct)/;
+
+/** Order pages belong to Dispatch, and their forms are closed to support staff. */
 export const sectionAt = (pathname: string): Section =>
   Object.values(SECTION_GROUPS)
     .flat()
-    .find(({ href }) => href !== '/' && `${pathname}/`.startsWith(href)) ?? DISPATCH;
+    .find(({ href }) => href !== '/' && `${pathname}/`.startsWith(href)) ??
+  (ORDER_FORMS.test(pathname) ? { ...DISPATCH, roles: ['operations'] } : DISPATCH);
