@@ -198,7 +198,7 @@ describe('an order that ends otherwise', () => {
     phone.radio.socketsBlocked = true;
     phone.radio.loseSocket();
     await town.admin().act(order, 'cancel');
-    await town.pass(10 * SECOND, 10 * SECOND);
+    await town.pass(20 * SECOND, 10 * SECOND);
     expect(phone.state).toMatchObject({
       outcome: { order: { earned: 2500 } },
       returnOrder: { id: order.id },
@@ -294,6 +294,8 @@ describe('pings', () => {
     const { phone, partner } = await town.onOrder();
     const before = (await town.pingsOf(partner)).length;
     phone.pocket();
+    phone.radio.socketsBlocked = true;
+    phone.radio.loseSocket();
     for (const fault of ['portal', 'hangs', undefined] as const) {
       phone.radio.fault = () => fault;
       await town.pass(20 * SECOND, 10 * SECOND);

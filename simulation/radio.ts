@@ -12,6 +12,7 @@ export const FAULTS = [
   'unavailable',
   'busy',
   'portal',
+  'empty',
   'stale_token',
 ] as const;
 export type Fault = (typeof FAULTS)[number];
@@ -20,6 +21,7 @@ const CANNED: Partial<Record<Fault, HttpAnswer>> = {
   bad_gateway: { status: 502, body: '<h1>Bad Gateway</h1>' },
   unavailable: { status: 503, body: '{"code":"unavailable"}' },
   busy: { status: 429, body: '{"code":"too_many_requests","retryAfterMs":4000}' },
+  empty: { status: 200, body: '' },
   portal: { status: 200, body: '<form>Sign in to this Wi-Fi</form>' },
 };
 

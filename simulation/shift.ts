@@ -30,7 +30,7 @@ export interface ShiftPlan {
 /** Runs partners and staff through bad weather until enough orders are delivered, lets it clear, and audits. */
 export async function simulateShift({ seed, deliveries, partners = 8, sabotage }: ShiftPlan) {
   const dice = createDice(seed);
-  const world = await createWorld();
+  const world = await createWorld({ mode: 'serve' });
   const { service } = world;
   const office = new Office(world, dice.fork());
   const mishaps: Tally = {};

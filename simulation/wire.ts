@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { HOUR, MINUTE, SECOND } from '@partner/domain/rules/time';
+import { createApp } from '../backend/src/app.ts';
+import { Config } from '../backend/src/config/config.ts';
+import { securityHeaders } from '../backend/src/server/headers.ts';
 import { DROP, PICKUP } from '../backend/test/actors.ts';
 import { Courier } from './courier.ts';
 import { createDice } from './dice.ts';
@@ -53,11 +56,18 @@ async function countingProxy(port: number) {
 
 /** One partner's busy 8-hour shift, without map tiles or the screens' own queries. */
 export async function measureWire({ pocketed }: { pocketed: boolean }) {
-  const world = await createWorld();
-  const proxy = await countingProxy(Number(new URL(world.service.url).port));
+  const world = await createWorld({ mode: 'serve' });
+  const { service } = world;
+  const port = Number(new URL(service.url).port);
+  // The served backend's security headers are a good part of each answer, and the test one has none.
+  const parts = { config: service.app.get(Config), database: service.database, clock: service.clock };
+  await service.app.close();
+  service.app = await createApp({ ...parts, front: securityHeaders });
+  await service.app.listen(port, '127.0.0.1');
+  const proxy = await countingProxy(port);
   const phone = new Phone(world, PICKUP, proxy.url);
   try {
-    const partner = await world.service.partner();
+    const partner = await service.partner();
     const office = new Office(world, createDice(1));
     const courier = new Courier(partner.id, phone, createDice(1), office.codes);
     await phone.launch();
@@ -88,6 +98,6 @@ export async function measureWire({ pocketed }: { pocketed: boolean }) {
   } finally {
     phone.kill();
     proxy.close();
-    await world.service.close();
+    await service.close();
   }
 }

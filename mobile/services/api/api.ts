@@ -15,15 +15,15 @@ export function createApi(device: Device, http: Http, access: Access | null): Ap
   const authorised: Http = (call) =>
     access ? access.call(call) : Promise.reject(new ApiError('unauthorized', 401));
 
-  async function keyed<T>(call: Call): Promise<T> {
-    if (call.key) return authorised(call);
+  async function keyed<T>(call: Call, send = authorised): Promise<T> {
+    if (call.key) return send(call);
     const wish = JSON.stringify([call.path, call.body, call.upload]);
     const earlier = unanswered.get(wish);
     const at = device.time.steady();
     const key = earlier && at - earlier.at < RETRY_WINDOW_MS ? earlier.key : device.newId();
     unanswered.set(wish, { key, at });
     try {
-      const answer = await authorised<T>({ ...call, key });
+      const answer = await send<T>({ ...call, key });
       unanswered.delete(wish);
       return answer;
     } catch (error) {
@@ -42,7 +42,7 @@ export function createApi(device: Device, http: Http, access: Access | null): Ap
     },
     post: (path, body = {}, { anonymous, key } = {}) =>
       anonymous
-        ? http({ method: 'POST', path, body, timeOutMs: TIME_OUT_MS.signIn })
+        ? keyed({ method: 'POST', path, body, key, timeOutMs: TIME_OUT_MS.signIn }, http)
         : keyed({ method: 'POST', path, body, key }),
     put: (path, body) => authorised({ method: 'PUT', path, body }),
     delete: (path) => authorised({ method: 'DELETE', path }),

@@ -1,5 +1,5 @@
 import type { Order, StageBody } from '@partner/domain/contract/orders';
-import { isRefusal, type ApiError } from '../api/api-error';
+import { isRefusal, receipt, type ApiError } from '../api/api-error';
 import { ignore } from '../ignore';
 import { createLane } from '../outbox/lane';
 import type { Scope } from '../scope';
@@ -34,10 +34,9 @@ export function createActionSender(
     };
   }
 
-  async function post(action: Action): Promise<Order | null> {
+  async function post(action: Action): Promise<Order> {
     const { orderId, key } = action;
-    if (action.kind === 'issue')
-      return api.post(`/orders/${orderId}/issues`, action.issue, { key }).then(() => null);
+    if (action.kind === 'issue') return api.post(`/orders/${orderId}/issues`, action.issue, { key });
     await checkClock();
     return api.post<Order>(`/orders/${orderId}/stage`, bodyOf(action), { key });
   }
@@ -61,8 +60,7 @@ export function createActionSender(
 
   async function send(action: Action) {
     try {
-      const order = await post(action);
-      if (order) book.take(order);
+      book.take(receipt(await post(action)));
     } catch (error) {
       if (!isRefusal(error)) throw error;
       if (action.kind === 'step' && !action.late && !replaced) return takeRefusal(action, error);

@@ -1,5 +1,5 @@
 import type { Offer, OfferClosedReason, Order } from '@partner/domain/contract/orders';
-import { isRefusal, type ErrorCode } from '../api/api-error';
+import { isRefusal, receipt, type ErrorCode } from '../api/api-error';
 import { ignore } from '../ignore';
 import type { Scope } from '../scope';
 import type { LiveOffer } from '../state';
@@ -15,7 +15,7 @@ export type Offers = ReturnType<typeof createOffers>;
 
 export function createOffers(
   { store, api, clock, timers, alerts, emit }: Scope,
-  effects: { takeOrder(order: Order): void; readState(): void },
+  effects: { takeOrder(order: Order): void; readState(): void; reconnect(): void },
 ) {
   /** Rises with every change, so that an answer which set out before it cannot undo it. */
   let revision = 0;
@@ -63,7 +63,7 @@ export function createOffers(
 
   async function sendAcceptance({ id }: LiveOffer): Promise<AcceptResult> {
     try {
-      effects.takeOrder(await api.post<Order>(`/offers/${id}/accept`));
+      effects.takeOrder(receipt(await api.post<Order>(`/offers/${id}/accept`)));
       close(id, 'accepted');
       return 'accepted';
     } catch (error) {
@@ -113,7 +113,10 @@ export function createOffers(
       const offer = current();
       if (acceptance) return acceptance;
       if (!offer) return 'closed';
-      if (store.getState().connection === 'disconnected') return 'not_connected';
+      if (store.getState().connection === 'disconnected') {
+        effects.reconnect();
+        return 'not_connected';
+      }
       put({ ...offer, accepting: true });
       alerts.dismiss('offer');
       return (acceptance = sendAcceptance(offer));

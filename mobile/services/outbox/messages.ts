@@ -1,4 +1,4 @@
-import { isRefusal, type ErrorCode } from '../api/api-error';
+import { isRefusal, receipt, type ErrorCode } from '../api/api-error';
 import { ignore } from '../ignore';
 import type { Scope } from '../scope';
 import type { QueuedMessage } from '../state';
@@ -41,7 +41,7 @@ export async function openMessages({ store, shelf, api, clock, timers, device, e
     if (photoUris.delete(id)) await device.photos.discard(id).catch(ignore);
   }
 
-  function post({ id: key, body, orderId }: StoredMessage) {
+  function post({ id: key, body, orderId }: StoredMessage): Promise<object> {
     const uri = photoUris.get(key);
     const fields: Record<string, string> = orderId ? { body, orderId } : { body };
     return uri
@@ -58,7 +58,7 @@ export async function openMessages({ store, shelf, api, clock, timers, device, e
       return 'more';
     }
     try {
-      emit('messageSent', await post(message));
+      emit('messageSent', receipt(await post(message)));
     } catch (error) {
       stalled = !isRefusal(error);
       mark(message.id, isRefusal(error) ? error.code : null);

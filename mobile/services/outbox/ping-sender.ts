@@ -23,8 +23,11 @@ export function createPingSender(
 
   function post(batch: QueuedPing[]): Promise<PingsAnswer> {
     const body = { sentAt: new Date(clock.now()).toISOString(), pings: batch.map(toWire) };
-    // The socket costs a third of the data, but in a pocket it may be dead without anyone knowing.
-    const bySocket = batch.length <= 1 && device.isInFront() && store.getState().connection === 'connected';
+    const { connection, delivery } = store.getState();
+    // The socket takes half the data, but may be dead without anyone knowing. On an order the next fix finds
+    // that out in ten seconds. Idle in a pocket it would take a minute, and an offer would be missed.
+    const bySocket =
+      batch.length <= 1 && connection === 'connected' && (delivery !== null || device.isInFront());
     return bySocket ? realtime.ask('ping', body) : access.call({ method: 'POST', path: '/pings', body });
   }
 

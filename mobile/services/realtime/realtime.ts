@@ -2,7 +2,6 @@ import type { ErrorAnswer } from '@partner/domain/contract/fields';
 import { REFUSALS } from '@partner/domain/refusals/catalog';
 import { SECOND } from '@partner/domain/rules/time';
 import { ApiError } from '../api/api-error';
-import { TIME_OUT_MS } from '../api/http';
 import type { Link } from '../device';
 import { pauseAfter } from '../outbox/lane';
 import type { Scope } from '../scope';
@@ -10,6 +9,8 @@ import type { Scope } from '../scope';
 /** The server sends a keep-alive every 10 s and waits as long for the reply. */
 const SILENCE_MS = 22 * SECOND;
 const OPEN_WITHIN_MS = 10 * SECOND;
+/** Less than the time between two fixes on an order, so that the second already goes by HTTP. */
+const ANSWER_WITHIN_MS = 9 * SECOND;
 
 export type Realtime = ReturnType<typeof createRealtime>;
 
@@ -83,7 +84,7 @@ export function createRealtime({ store, access, timers, device, emit }: Scope, o
       const asked = attempt;
       const answer = await new Promise<T | ErrorAnswer | null>((resolve) => {
         if (!asked?.link) return resolve(null);
-        const cancel = timers.after(TIME_OUT_MS.call, () => resolve(null));
+        const cancel = timers.after(ANSWER_WITHIN_MS, () => resolve(null));
         (asked.link.ask(event, body) as Promise<T | ErrorAnswer>)
           .then(resolve, () => resolve(null))
           .finally(cancel);

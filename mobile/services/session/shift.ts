@@ -40,7 +40,7 @@ export async function openShift(scope: Scope, { onEvent, config, readConfig }: S
     },
   });
   const actions = createActionSender(scope, book, readState);
-  const offers = createOffers(scope, { takeOrder: book.take, readState });
+  const offers = createOffers(scope, { takeOrder: book.take, readState, reconnect: () => realtime.revive() });
   const sync = await openPartnerSync(scope, book, offers);
   const realtime = createRealtime(scope, () => {
     catchUp().catch(ignore);

@@ -1,5 +1,6 @@
 import { SECOND } from '@partner/domain/rules/time';
 import mitt from 'mitt';
+import { ApiError, receipt } from '../api/api-error';
 import type { TimeSource } from '../device';
 import type { Stored } from '../storage/shelf';
 
@@ -91,10 +92,10 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
     /** Makes a call whose answer tells the server's time, and learns from it. */
     async learnFrom<Answer extends { serverTime: string }>(call: () => Promise<Answer>): Promise<Answer> {
       const askedAt = time.wall();
-      const answer = await call();
+      const answer = receipt(await call());
       const took = time.wall() - askedAt;
       const age = now() - Date.parse(answer.serverTime);
-      if (Number.isNaN(age)) throw new Error('The answer did not come from the service.');
+      if (Number.isNaN(age)) throw new ApiError('unreachable');
       if (took < 0 || took > SLOWEST_USEFUL_ANSWER_MS) return answer;
       // The server read its clock at some moment of the call, so any estimate within that span may be right.
       if (age < 0 || age > took) correct(Math.round(took / 2 - age));
