@@ -1,0 +1,31 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export const field = (scope: Page | Locator, label: string) => scope.getByRole('textbox', { name: label });
+
+export const card = (page: Page, title: string) => page.getByRole('region', { name: title, exact: true });
+
+export const press = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true }).click();
+
+export async function fillIn(page: Page, typed: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
+}
+
+/** Opens an order's action, gives the reason and submits. */
+export async function act(page: Page, name: string, reason: string, submit = name): Promise<void> {
+  await press(page, name);
+  const dialog = page.getByRole('dialog');
+  await field(dialog, 'Reason').fill(reason);
+  await press(dialog, submit);
+  await expect(dialog).toBeHidden();
+}
+
+/** The server acts on the next POST to `pattern`, but its reply never arrives. */
+export async function loseNextReply(page: Page, pattern: string): Promise<void> {
+  let lost = false;
+  await page.route(pattern, async (route) => {
+    if (lost || route.request().method() !== 'POST') return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
