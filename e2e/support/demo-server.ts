@@ -5,10 +5,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
+export const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
 
 export interface ServerOptions {
   samples?: boolean;
+  /** The real service, which has no staff yet and so cannot be used with the `town` fixture. */
+  serve?: boolean;
   env?: Record<string, string>;
 }
 
@@ -28,20 +30,20 @@ export class DemoServer {
     return new DemoServer(await mkdtemp(join(tmpdir(), 'partner-e2e-')), options);
   }
 
+  get data(): string {
+    return join(this.folder, 'data');
+  }
+
   /** After `stop`, comes back on the same port with the same data. */
   async start(): Promise<void> {
     const port = this.url ? new URL(this.url).port : '0';
-    const flags = [
-      '--port',
-      port,
-      '--data',
-      join(this.folder, 'data'),
-      ...(this.options.samples ? [] : ['--empty']),
-    ];
+    const { serve, samples } = this.options;
+    const command = serve ? ['serve'] : samples ? ['demo'] : ['demo', '--empty'];
+    const flags = ['--port', port, '--data', this.data];
     // None of the developer's own settings, such as a database or an SMS gateway, may reach a test.
     const { PATH, HOME, TMPDIR, SystemRoot } = process.env;
     const env = { PATH, HOME, TMPDIR, SystemRoot, ...this.options.env };
-    const child = (this.process = spawn(process.execPath, [CLI, 'demo', ...flags], {
+    const child = (this.process = spawn(process.execPath, [CLI, ...command, ...flags], {
       cwd: this.folder,
       env,
     }));
