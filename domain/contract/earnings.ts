@@ -65,7 +65,7 @@ export const adjustmentAmount = decimal(0).pipe(
 export const adjustmentBody = z.object({
   amount: adjustmentAmount,
   reason: text(300),
-  /** An order that already has an entry in this partner's ledger. */
+  /** An order that this partner accepted. */
   orderId: id.optional(),
 });
 export type AdjustmentBody = z.output<typeof adjustmentBody>;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { AdjustmentBody, EarningEntry } from '@partner/domain/contract/earnings';
-import { and, eq } from 'drizzle-orm';
+import type { EarningEntry } from '@partner/domain/contract/earnings';
+import { eq } from 'drizzle-orm';
 import { Idempotency, type Attempt } from '../common/idempotency.ts';
-import { invalid, Refusal } from '../common/refusal.ts';
+import { Refusal } from '../common/refusal.ts';
 import { Database, only, type Tx } from '../database/database.ts';
 import { Partners } from '../partners/partners.service.ts';
 import { Realtime } from '../realtime/realtime.gateway.ts';
@@ -53,26 +53,15 @@ export class Adjustments {
     return entryView(entry);
   }
 
-  async request(
+  async payOnce(
     attempt: Attempt,
     staff: { username: string },
-    partnerId: string,
-    { amount, reason, orderId }: AdjustmentBody,
+    adjustment: Adjustment,
   ): Promise<EarningEntry> {
-    const entryId = await this.idempotency.once(attempt, async (tx) => {
-      const order = orderId ? await this.paidOrder(tx, partnerId, orderId) : undefined;
-      return (await this.pay(tx, staff, { partnerId, amount, reason, order })).id;
-    });
+    const entryId = await this.idempotency.once(
+      attempt,
+      async (tx) => (await this.pay(tx, staff, adjustment)).id,
+    );
     return entryView(only(await this.database.db.select().from(ledger).where(eq(ledger.id, entryId))));
-  }
-
-  private async paidOrder(tx: Tx, partnerId: string, id: string) {
-    const [entry] = await tx
-      .select({ code: ledger.orderCode })
-      .from(ledger)
-      .where(and(eq(ledger.partnerId, partnerId), eq(ledger.orderId, id)))
-      .limit(1);
-    if (!entry?.code) throw invalid({ orderId: 'invalid' });
-    return { id, code: entry.code };
   }
 }

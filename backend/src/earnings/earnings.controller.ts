@@ -1,26 +1,20 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import {
-  adjustmentBody,
   weekQuery,
-  type AdjustmentBody,
-  type EarningEntry,
   type Earnings,
   type EarningsSummary,
   type LedgerLine,
   type WeekQuery,
 } from '@partner/domain/contract/earnings';
 import { pageQuery, type Page, type PageQuery } from '@partner/domain/contract/fields';
-import { Caller, ForPartner, ForStaff, type PartnerCaller, type StaffCaller } from '../common/access.ts';
-import { Idempotent, type Attempt } from '../common/idempotency.ts';
+import { Caller, ForPartner, ForStaff, type PartnerCaller } from '../common/access.ts';
 import { IdParam } from '../common/validation.ts';
 import { Database } from '../database/database.ts';
-import { Adjustments } from './adjustments.service.ts';
 import { EarningsReader } from './earnings.service.ts';
 
 @Controller()
 export class EarningsController {
   constructor(
-    private readonly adjustments: Adjustments,
     private readonly database: Database,
     private readonly earnings: EarningsReader,
   ) {}
@@ -41,16 +35,5 @@ export class EarningsController {
   @ForStaff('operations')
   ledger(@IdParam() id: string, @Query({ schema: pageQuery }) query: PageQuery): Promise<Page<LedgerLine>> {
     return this.earnings.forStaff(id, query);
-  }
-
-  @Post('ops/partners/:id/adjustments')
-  @ForStaff('operations')
-  adjust(
-    @Idempotent() attempt: Attempt,
-    @Caller() staff: StaffCaller,
-    @IdParam() id: string,
-    @Body({ schema: adjustmentBody }) body: AdjustmentBody,
-  ): Promise<EarningEntry> {
-    return this.adjustments.request(attempt, staff, id, body);
   }
 }

@@ -72,6 +72,19 @@ describe('an adjustment', () => {
     expect(items).toMatchObject([{ author: 'admin', balanceAfter: 49_50 }, { balanceAfter: 57_00 }]);
   });
 
+  it("can name an order that paid nothing, but not another partner's", async () => {
+    const [rider, other] = [await service.partner(), await service.partner()];
+    const order = await service.admin.act(await ride(service, rider, {}, 'at_pickup'), 'cancel');
+    const send = ({ id }) =>
+      service.admin.send('POST', `/ops/partners/${id}/adjustments`, {
+        amount: 25_00,
+        reason: 'Ride',
+        orderId: order.id,
+      });
+    expect((await send(rider)).body.orderCode).toBe(order.code);
+    expect((await send(other)).status).toBe(404);
+  });
+
   it('needs an amount in whole paise, a reason and the operations role', async () => {
     const partner = await service.partner();
     const send = (staff, body) => staff.send('POST', `/ops/partners/${partner.id}/adjustments`, body);

@@ -3,6 +3,7 @@ import { EarningsModule } from '../earnings/earnings.module.ts';
 import { PartnersModule } from '../partners/partners.module.ts';
 import { StaffModule } from '../staff/staff.module.ts';
 import { AccountVault } from './account-vault.ts';
+import { AdjustmentsController } from './adjustments.controller.ts';
 import { BatchFiles } from './batch-files.service.ts';
 import { BatchesController } from './batches.controller.ts';
 import { Batches } from './batches.service.ts';
@@ -17,7 +18,7 @@ import { Withdrawals } from './withdrawals.service.ts';
 
 @Module({
   imports: [EarningsModule, PartnersModule, StaffModule],
-  controllers: [BatchesController, PayoutDeskController, PayoutsController],
+  controllers: [AdjustmentsController, BatchesController, PayoutDeskController, PayoutsController],
   providers: [
     AccountVault,
     Batches,

@@ -5,6 +5,7 @@ import Link from 'next/link';
 import { formatDateTime } from '@/lib/format';
 import { useLive } from '@/lib/live';
 import { useMay } from '@/lib/session';
+import { BalancePanel } from '@/money/BalancePanel';
 import { Card } from '@/ui/Card';
 import { Facts } from '@/ui/Facts';
 import { Notice } from '@/ui/Notice';
@@ -71,6 +72,7 @@ export function PartnerPage({ id }: { id: string }) {
                 ))}
               </div>
             </div>
+            <BalancePanel partnerId={partner.id} partnerName={partner.name} />
           </>
         )}
       </Loaded>
