@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DROP, north, wrongCode } from '../backend/test/actors.ts';
-import { expectAccessible } from './support/axe.ts';
-import { act, card, field, fillIn, loseNextReply, press } from './support/desk.ts';
+import { act, card, expectReadable, field, fillIn, loseNextReply, press } from './support/desk.ts';
 import { expect, openConsole, test } from './support/fixtures.ts';
 
 const troubles = (page: Page) => page.getByRole('list', { name: 'Needs attention' }).getByRole('listitem');
@@ -36,12 +35,12 @@ test('a locked step chimes and counts in the tab, and support unlocks and confir
     'Confirm delivery',
     'Customer’s code and text',
   ]);
-  await expectAccessible(page);
+  await expectReadable(page);
 
   await press(page, 'Unlock');
   await press(page.getByRole('dialog'), 'Unlock');
   await expect(field(page, 'Reason')).toHaveAccessibleDescription('This is required.');
-  await expectAccessible(page);
+  await expectReadable(page);
   await page.keyboard.press('Escape');
   await act(page, 'Unlock', 'Customer misread it');
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
@@ -70,7 +69,7 @@ test('a wrong address is corrected, the order fails, and the return ride is paid
   await town.admin.ok('PATCH', `/ops/orders/${order.id}`, { note: 'From a colleague' });
   await fillIn(page, { ...pin(north(DROP, 1000)), 'Road distance in km': '5', 'Drop address': 'Red gate', Reason: 'Customer called' });
   await expect(pay).toContainText('₹65');
-  await expectAccessible(page);
+  await expectReadable(page);
   await press(page, 'Save correction');
   await expect(card(page, 'Timeline')).toContainText('Customer called');
   expect((await rider.state()).activeOrder).toMatchObject({ dropAddress: 'Red gate', payout: 6500, note: 'From a colleague' });
@@ -145,4 +144,19 @@ test('a confirmation opened for the pickup cannot confirm the delivery', async (
   await press(page.getByRole('dialog'), 'Confirm pickup');
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('The order is not at that step.');
   expect((await town.admin.order(order)).status).toBe('picked_up');
+});
+
+test('a hidden tab still raises the alarm after a failed read', async ({ page, town }) => {
+  const rider = await town.rider();
+  const order = await town.admin.createOrder();
+  await rider.carry(order, 'accepted');
+  await openConsole(page, '/attention/', await town.staffAccount('operations'));
+  await expect(page.getByText('Nothing needs attention')).toBeVisible();
+  await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+  await page.route('**/api/ops/attention', (route) => route.abort());
+  await rider.post(`/orders/${order.id}/issues`, { reason: 'seller_closed' });
+  await expect(page.getByText('Shown as it was at')).toBeVisible();
+  await page.unrouteAll();
+  await rider.post(`/orders/${order.id}/issues`, { reason: 'breakdown' });
+  await expect(troubles(page).filter({ hasText: 'Breakdown or accident' })).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { metresBetween, pickupOf } from '@partner/domain/rules/geo';
 import { DROP, north, PICKUP } from '../backend/test/actors.ts';
-import { expectAccessible } from './support/axe.ts';
-import { card, field, fillIn, loseNextReply, press } from './support/desk.ts';
+import { card, expectReadable, field, fillIn, loseNextReply, press } from './support/desk.ts';
 import { expect, openConsole, test } from './support/fixtures.ts';
 import { newPhone } from './support/town.ts';
 
@@ -38,7 +37,7 @@ test('a dispatcher enters an order, sees its pay first, and follows it to the do
     'Road distance in km': '৪.০০১ km',
   });
   await expect(page.getByRole('status', { name: 'Partner’s pay' })).toContainText('₹25 base + 4.1 km × ₹8₹57.80');
-  await expectAccessible(page);
+  await expectReadable(page);
   await press(page, 'Create order');
 
   await expect(card(page, 'Offers')).toContainText('Ringing');
@@ -66,7 +65,7 @@ test('a dispatcher enters an order, sees its pay first, and follows it to the do
   await expect(card(page, 'Timeline')).toContainText('Paid ₹57.80');
   await page.reload();
   await expect(page.getByText('Trail of 2 positions')).toBeVisible();
-  await expectAccessible(page);
+  await expectReadable(page);
 
   await page.getByRole('link', { name: 'Copy as new order' }).click();
   await expect(field(page, 'Drop address')).toHaveValue('Blue gate');
@@ -123,7 +122,7 @@ test('the board follows orders by status, finds one, and shows markup as text', 
   const rows = page.getByRole('list', { name: 'Orders' }).getByRole('listitem');
   await expect(rows).toContainText([MARKUP, 'Picked up']);
   await expect(page.getByText('1 on an order')).toBeVisible();
-  await expectAccessible(page);
+  await expectReadable(page);
 
   await page.getByRole('img', { name: `${waiting.code} from` }).hover();
   await expect(page.getByRole('tooltip')).toHaveText(`${waiting.code} from ${MARKUP}`);
@@ -135,10 +134,10 @@ test('the board follows orders by status, finds one, and shows markup as text', 
   await expect(rows).toHaveText([new RegExp(waiting.code)]);
 
   await page.setViewportSize({ width: 360, height: 740 });
-  await expectAccessible(page);
+  await expectReadable(page);
   await rows.getByRole('link').click();
   await expect(card(page, 'Offers')).toContainText('No offers made');
-  await expectAccessible(page);
+  await expectReadable(page);
   await press(page, 'Menu');
   await page.getByRole('link', { name: 'Needs attention' }).click();
   await expect(page.getByText('Nothing needs attention')).toBeVisible();

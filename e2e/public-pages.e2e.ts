@@ -1,7 +1,6 @@
 import type { Page, Request } from '@playwright/test';
 import { north, PICKUP } from '../backend/test/actors.ts';
-import { expectAccessible } from './support/axe.ts';
-import { card, loseNextReply, press } from './support/desk.ts';
+import { card, expectReadable, loseNextReply, press } from './support/desk.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const BUDGET_BYTES = 250_000;
@@ -39,10 +38,10 @@ test('a tracking page left open shows the partner only from accept to the end', 
   await expect(marker(page)).toHaveCount(0);
 
   await rider.accept();
-  await expect(card(page, 'Delivery partner')).toContainText(/Scooter · WB ?66 ?AB ?1234Position from \d+ s ago/);
+  await expect(card(page, 'Delivery partner')).toContainText(/Scooter · WB ?66 ?AB ?1234Position updated \d+ s ago/);
   const belowSeller = async () => (await marker(page).boundingBox())!.y - (await page.locator('.pin-pickup').boundingBox())!.y;
   expect(await belowSeller()).toBeGreaterThan(40);
-  await expectAccessible(page);
+  await expectReadable(page);
   for (const stage of ['at_pickup', 'picked_up']) await rider.step(order, stage);
   await rider.ping(north(PICKUP, 2000));
   await expect.poll(belowSeller).toBeLessThan(0);
@@ -51,7 +50,7 @@ test('a tracking page left open shows the partner only from accept to the end', 
   await expect(headline(page)).toHaveText('আপনার জিনিস আসছে');
   await expect(page.getByRole('definition').last()).toHaveText('মকদুমপুর');
   await expect(page.locator('html')).toHaveAttribute('lang', 'bn');
-  await expectAccessible(page);
+  await expectReadable(page);
   await expectLight();
 
   for (const stage of ['at_drop', 'delivered']) await rider.step(order, stage);
@@ -68,7 +67,7 @@ test('without a connection the page says how old it is, keeps the code and drops
   await rider.carry(order, 'picked_up');
   await page.clock.install({ time: Date.now() + 3_600_000 });
   await page.goto(`${order.trackingUrl}.`);
-  await expect(page.getByText(/^Position from \d+ s ago/)).toBeVisible();
+  await expect(page.getByText(/^Position updated \d+ s ago/)).toBeVisible();
   await expect(marker(page)).toBeVisible();
 
   await page.context().setOffline(true);
@@ -76,7 +75,7 @@ test('without a connection the page says how old it is, keeps the code and drops
   await expect(page.getByText('Not up to date. Last updated 2 min ago.')).toBeVisible();
   await expect(marker(page)).toHaveCount(0);
   await expect(card(page, 'Delivery code')).toContainText(order.deliveryOtp);
-  await expectAccessible(page);
+  await expectReadable(page);
 
   await town.admin.act(order, 'cancel');
   await page.context().setOffline(false);
@@ -85,7 +84,7 @@ test('without a connection the page says how old it is, keeps the code and drops
 
   await page.goto(order.trackingUrl.slice(0, -3));
   await expect(headline(page)).toHaveText('This link does not open an order');
-  await expectAccessible(page);
+  await expectReadable(page);
 });
 
 test.describe('on a phone set to Bengali', () => {
@@ -101,7 +100,7 @@ test.describe('on a phone set to Bengali', () => {
 
     await rider.carry(order, 'at_pickup');
     await expect(card(page, 'ডেলিভারি পার্টনার')).toHaveText('Sample Partnerসাইকেল');
-    await expectAccessible(page);
+    await expectReadable(page);
     await expectLight();
     await press(page, 'English');
     await rider.step(order, 'picked_up');
@@ -111,7 +110,7 @@ test.describe('on a phone set to Bengali', () => {
     await town.admin.act(order, 'cancel');
     await press(page, 'I have the goods back');
     await expect(page.getByText('Have you counted 5 items?')).toBeVisible();
-    await expectAccessible(page);
+    await expectReadable(page);
     await page.route('**/return', (route) => route.abort(), { times: 1 });
     await press(page, 'Yes, confirm the return');
     await expect(page.getByRole('main').getByRole('alert')).toContainText('could not be confirmed');

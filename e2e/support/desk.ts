@@ -1,4 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { expectAccessible } from './axe.ts';
+import { unfitText } from './legibility.ts';
 
 export const field = (scope: Page | Locator, label: string) => scope.getByRole('textbox', { name: label });
 
@@ -8,6 +10,13 @@ export const press = (scope: Page | Locator, name: string) => scope.getByRole('b
 
 export async function fillIn(page: Page, typed: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
+}
+
+/** From the top and with no toast up, since the sticky header and toasts rightly cover text. */
+export async function expectReadable(page: Page): Promise<void> {
+  await page.evaluate(() => scrollTo(0, 0));
+  await expect.poll(() => unfitText(page)).toEqual([]);
+  await expectAccessible(page);
 }
 
 /** Opens an order's action, gives the reason and submits. */

@@ -37,6 +37,7 @@
   html {
     @apply scroll-pt-20 text-ink antialiased;
     color-scheme: only light;
+    word-spacing: 0.06em;
   }
   button:enabled,
   summary {

@@ -1,6 +1,6 @@
 import type { StaffTopic } from '@partner/domain/contract/events';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { ApiError } from './http';
+
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,7 +15,8 @@ export const queryClient = new QueryClient({
     queries: {
       // The server may be on this machine or the office network, so the browser's idea of "offline" is no guide.
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && !(error instanceof ApiError && error.refused),
+      // A retry waits for a hidden tab to be shown, and would silence its alerts. Polls and reconnects try again instead.
+ retry: false,
     },
   },
 });

@@ -4,7 +4,7 @@ import type { Language } from '@partner/domain/rules/partners';
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { addSketch, districtBounds, mapboxTiles, placeNames } from './ground';
-import type { Scene } from './scene';
+import type { Line, Scene } from './scene';
 import { dotLayer, lineLayer, pinLayer } from './scene-layers';
 
 const STREET_ZOOM = 16;
@@ -32,6 +32,7 @@ export function createMap(element: HTMLElement) {
   const [showLines, showDots, showPins] = [lineLayer(map), dotLayer(map), pinLayer(map)];
   const names = L.layerGroup().addTo(map);
   let language: Language = 'en';
+let boldLines: Line[] = [];
   let tiles: L.TileLayer | undefined;
   let fitting = false;
   let movedByHand = false;
@@ -40,7 +41,7 @@ export function createMap(element: HTMLElement) {
     const covers = element.parentElement?.querySelectorAll('[role=img], button, .leaflet-control') ?? [];
     const covered = [...covers].map((cover) => cover.getBoundingClientRect());
     names.clearLayers();
-    for (const name of placeNames(map, language, covered)) names.addLayer(name);
+    for (const name of placeNames(map, language, covered, boldLines)) names.addLayer(name);
   }
 
   map.on('moveend', showNames).on('movestart', () => (movedByHand ||= !fitting));
@@ -63,6 +64,7 @@ export function createMap(element: HTMLElement) {
     },
     show({ pins, dots = [], lines = [] }: Scene, inLanguage: Language) {
       language = inLanguage;
+boldLines = lines.filter(({ kind }) => kind !== 'faint');
       showLines(lines);
       showDots(dots);
       showPins(pins);

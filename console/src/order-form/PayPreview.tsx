@@ -16,7 +16,7 @@ function afterCorrection(order: DeskOrder, quote: PaySum, values: OrderValues) {
 
 function whyNoPay(error: Error | null, asked: boolean): string {
   if (error) return Object.values((error instanceof ApiError && error.answer?.fields) || {})[0] ?? error.message;
-  return asked ? 'Working it out' : 'Shown once both pins and the trip are in order.';
+  return asked ? 'Working it out' : 'Shown once both pins are set and the trip’s fields are valid.';
 }
 
 export function PayPreview({ values, correcting }: { values: OrderValues; correcting?: DeskOrder }) {

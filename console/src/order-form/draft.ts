@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { session } from '@/lib/session';
 import type { OrderValues } from './values';
@@ -13,6 +13,7 @@ globalThis.addEventListener?.('beforeunload', (event) => drafts.size > 0 && even
 export function useDraft(name: string, initial: OrderValues) {
   const [{ start, typed }] = useState(drafts.get(name) ?? { start: initial, typed: initial });
   const form = useForm({ defaultValues: typed });
+const done = useRef(false);
 
   useEffect(
     () =>
@@ -20,12 +21,17 @@ export function useDraft(name: string, initial: OrderValues) {
         formState: { values: true },
         callback({ values }) {
           const untouched = Object.entries(start).every(([field, text]) => values[field as keyof OrderValues] === text);
-          if (untouched) drafts.delete(name);
+          if (untouched || done.current) drafts.delete(name);
           else drafts.set(name, { start, typed: { ...values } });
         },
       }),
     [form, name, start],
   );
 
-  return { form, start, forget: () => drafts.delete(name) };
+  function forget() {
+done.current = true;
+drafts.delete(name);
+}
+
+return { form, start, forget };
 }

@@ -89,7 +89,7 @@ export function OrderDetails({ order }: { order: DeskOrderDetail }) {
           facts={{
             Goods: `${sentenceCase(order.category)}, ${itemsText(order.itemsCount)}, prepaid`,
             Note: order.note,
-            'Pay on delivery': `${formatRupees(order.payout)}\n${paySumText(order)}`,
+            'Partner’s trip pay': `${formatRupees(order.payout)}\n${paySumText(order)}`,
           }}
         />
       </Card>

@@ -14,7 +14,7 @@ const en = {
   codeHelp: 'Tell it to the partner only once you have the goods. There is nothing to pay.',
   askSeller: 'Ask the seller about a refund or a new delivery.',
   pins: { pickup: 'Seller', drop: 'Your address', partner: 'Delivery partner' },
-  position: (ago: string) => `Position from ${ago}`,
+  position: (ago: string) => `Position updated ${ago}`,
   oldPosition: (ago: string) => `Last seen ${ago}. Their phone may have no signal.`,
   noPosition: 'No position just now',
 };

@@ -8,6 +8,7 @@ import { DispatchMap } from '@/dispatch/DispatchMap';
 import { OrderList } from '@/dispatch/OrderList';
 import { usePaged } from '@/lib/live';
 import { useMay } from '@/lib/session';
+import { createStore, useStore } from '@/lib/store';
 import { LinkButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FilterChips, SearchBox } from '@/ui/Filters';
@@ -25,6 +26,9 @@ const FILTERS = [
   { value: '', label: 'All' },
 ];
 
+/** Outside the page, so that it is still chosen after a visit to an order. */
+const chosenStatus = createStore('open');
+
 function NoOrders({ searched }: { searched: boolean }) {
   return searched ? (
     <Empty icon={searchOutline} title="No order matches">
@@ -38,7 +42,7 @@ function NoOrders({ searched }: { searched: boolean }) {
 }
 
 export default function DispatchPage() {
-  const [status, setStatus] = useState('open');
+  const status = useStore(chosenStatus);
   const [search, setSearch] = useState('');
   const [pointedId, setPointedId] = useState<string | null>(null);
   const list = usePaged<DeskOrder>('orders', '/ops/orders', { ...(search ? { search } : { status }), limit: 100 });
@@ -68,7 +72,7 @@ export default function DispatchPage() {
             {search ? (
               <p className="text-sm text-muted">Searching orders of every status</p>
             ) : (
-              <FilterChips label="Status" options={FILTERS} value={status} onChange={setStatus} />
+              <FilterChips label="Status" options={FILTERS} value={status} onChange={chosenStatus.set} />
             )}
           </div>
           <div className="relative min-h-0 grow overflow-y-auto">
