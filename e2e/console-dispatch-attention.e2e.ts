@@ -15,7 +15,10 @@ async function countTones(page: Page): Promise<() => number> {
   return () => tones;
 }
 
-test('a locked step chimes and counts in the tab, and support unlocks and confirms it', async ({ page, town }) => {
+test('a locked step chimes and counts in the tab, and support unlocks and confirms it', async ({
+  page,
+  town,
+}) => {
   const tones = await countTones(page);
   await openConsole(page, '/attention/', await town.staffAccount('support'));
   await expect(page.getByRole('button', { name: 'Sound is on' })).toBeVisible();
@@ -25,7 +28,8 @@ test('a locked step chimes and counts in the tab, and support unlocks and confir
   await rider.carry(order, 'at_drop');
   const countInTitle = async () => Number(/^\((\d+)\)/.exec(await page.title())?.[1] ?? 0);
   const before = { count: await countInTitle(), tones: tones() };
-  for (let tries = 0; tries < 3; tries++) await rider.step(order, 'delivered', { code: wrongCode(order.deliveryOtp) });
+  for (let tries = 0; tries < 3; tries++)
+    await rider.step(order, 'delivered', { code: wrongCode(order.deliveryOtp) });
 
   await expect(troubles(page)).toContainText([`${order.code}Locked`]);
   await expect.poll(countInTitle).toBe(before.count + 1);
@@ -53,7 +57,10 @@ test('a locked step chimes and counts in the tab, and support unlocks and confir
   await expect(page.getByText('Your role cannot open this page')).toBeVisible();
 });
 
-test('a wrong address is corrected, the order fails, and the return ride is paid once', async ({ page, town }) => {
+test('a wrong address is corrected, the order fails, and the return ride is paid once', async ({
+  page,
+  town,
+}) => {
   const rider = await town.rider();
   const order = await town.admin.createOrder();
   await rider.carry(order, 'at_drop');
@@ -67,12 +74,21 @@ test('a wrong address is corrected, the order fails, and the return ride is paid
   await fillIn(page, pin(north(DROP, -2000)));
   await expect(pay).toContainText('₹57');
   await town.admin.ok('PATCH', `/ops/orders/${order.id}`, { note: 'From a colleague' });
-  await fillIn(page, { ...pin(north(DROP, 1000)), 'Road distance in km': '5', 'Drop address': 'Red gate', Reason: 'Customer called' });
+  await fillIn(page, {
+    ...pin(north(DROP, 1000)),
+    'Road distance in km': '5',
+    'Drop address': 'Red gate',
+    Reason: 'Customer called',
+  });
   await expect(pay).toContainText('₹65');
   await expectReadable(page);
   await press(page, 'Save correction');
   await expect(card(page, 'Timeline')).toContainText('Customer called');
-  expect((await rider.state()).activeOrder).toMatchObject({ dropAddress: 'Red gate', payout: 6500, note: 'From a colleague' });
+  expect((await rider.state()).activeOrder).toMatchObject({
+    dropAddress: 'Red gate',
+    payout: 6500,
+    note: 'From a colleague',
+  });
 
   await act(page, 'Resolve', 'Address corrected');
   await act(page, 'Mark as failed', 'Nobody at home');
@@ -95,7 +111,10 @@ test('a wrong address is corrected, the order fails, and the return ride is paid
   expect((await rider.get('/earnings')).balance).toBe(6500 + 4000 + 1250);
 });
 
-test('an order is re-offered, released past the out-of-contact warning, and cancelled', async ({ page, town }) => {
+test('an order is re-offered, released past the out-of-contact warning, and cancelled', async ({
+  page,
+  town,
+}) => {
   const rider = await town.rider();
   const order = await town.admin.createOrder();
   await rider.post(`/offers/${(await rider.state()).offer.id}/reject`);

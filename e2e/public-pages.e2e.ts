@@ -1,5 +1,6 @@
 import type { Page, Request } from '@playwright/test';
 import { north, PICKUP } from '../backend/test/actors.ts';
+import { expectAccessible } from './support/axe.ts';
 import { card, expectReadable, loseNextReply, press } from './support/desk.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -28,7 +29,10 @@ function watchTraffic(page: Page, origin: string) {
 }
 
 test('a tracking page left open shows the partner only from accept to the end', async ({ page, town }) => {
-  const rider = await town.rider(north(PICKUP, -1500), { vehicleType: 'scooter', vehicleNumber: 'WB 66 AB 1234' });
+  const rider = await town.rider(north(PICKUP, -1500), {
+    vehicleType: 'scooter',
+    vehicleNumber: 'WB 66 AB 1234',
+  });
   const order = await town.admin.createOrder({ dropArea: 'Mokdumpur' });
   const expectLight = watchTraffic(page, town.url);
   await page.goto(order.trackingUrl);
@@ -38,8 +42,11 @@ test('a tracking page left open shows the partner only from accept to the end', 
   await expect(marker(page)).toHaveCount(0);
 
   await rider.accept();
-  await expect(card(page, 'Delivery partner')).toContainText(/Scooter · WB ?66 ?AB ?1234Position updated \d+ s ago/);
-  const belowSeller = async () => (await marker(page).boundingBox())!.y - (await page.locator('.pin-pickup').boundingBox())!.y;
+  await expect(card(page, 'Delivery partner')).toContainText(
+    /Scooter · WB 66 AB 1234Position updated \d+ s ago/,
+  );
+  const belowSeller = async () =>
+    (await marker(page).boundingBox())!.y - (await page.locator('.pin-pickup').boundingBox())!.y;
   expect(await belowSeller()).toBeGreaterThan(40);
   await expectReadable(page);
   for (const stage of ['at_pickup', 'picked_up']) await rider.step(order, stage);
@@ -61,7 +68,10 @@ test('a tracking page left open shows the partner only from accept to the end', 
   await expect(headline(page)).toHaveText('ডেলিভারি হয়েছে');
 });
 
-test('without a connection the page says how old it is, keeps the code and drops the position', async ({ page, town }) => {
+test('without a connection the page says how old it is, keeps the code and drops the position', async ({
+  page,
+  town,
+}) => {
   const rider = await town.rider();
   const order = await town.admin.createOrder();
   await rider.carry(order, 'picked_up');
@@ -110,7 +120,7 @@ test.describe('on a phone set to Bengali', () => {
     await town.admin.act(order, 'cancel');
     await press(page, 'I have the goods back');
     await expect(page.getByText('Have you counted 5 items?')).toBeVisible();
-    await expectReadable(page);
+    await expectAccessible(page);
     await page.route('**/return', (route) => route.abort(), { times: 1 });
     await press(page, 'Yes, confirm the return');
     await expect(page.getByRole('main').getByRole('alert')).toContainText('could not be confirmed');

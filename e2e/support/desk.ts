@@ -6,13 +6,14 @@ export const field = (scope: Page | Locator, label: string) => scope.getByRole('
 
 export const card = (page: Page, title: string) => page.getByRole('region', { name: title, exact: true });
 
-export const press = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true }).click();
+export const press = (scope: Page | Locator, name: string) =>
+  scope.getByRole('button', { name, exact: true }).click();
 
 export async function fillIn(page: Page, typed: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
 }
 
-/** From the top and with no toast up, since the sticky header and toasts rightly cover text. */
+/** From the top, since the sticky header rightly covers text that scrolls under it. */
 export async function expectReadable(page: Page): Promise<void> {
   await page.evaluate(() => scrollTo(0, 0));
   await expect.poll(() => unfitText(page)).toEqual([]);

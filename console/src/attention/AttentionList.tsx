@@ -6,7 +6,9 @@ import { Chip } from '@/ui/Chip';
 import { keyOf, KINDS } from './kinds';
 
 const summaryOf = ({ issue, partnerName, proposedAmount }: AttentionItem) =>
-  [issue && ISSUES[issue], partnerName, proposedAmount && `${formatRupees(proposedAmount)} proposed`].filter(Boolean).join(' · ');
+  [issue && ISSUES[issue], partnerName, proposedAmount && `${formatRupees(proposedAmount)} proposed`]
+    .filter(Boolean)
+    .join(' · ');
 
 interface Props {
   items: AttentionItem[];

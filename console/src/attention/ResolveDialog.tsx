@@ -20,7 +20,9 @@ export function ResolveDialog({ item, onClose }: { item: AttentionItem; onClose:
       submitLabel="Resolve"
       done="Resolved"
       onClose={onClose}
-      onSubmit={({ amount, reason }) => api.post(`/ops/attention/${item.flagId}/resolve`, { reason, amount: paiseOf(amount) })}
+      onSubmit={({ amount, reason }) =>
+        api.post(`/ops/attention/${item.flagId}/resolve`, { reason, amount: paiseOf(amount) })
+      }
     >
       {pays && <AmountField optional />}
       <ReasonField hint={pays ? 'With an amount, the partner reads this in Earnings.' : undefined} />

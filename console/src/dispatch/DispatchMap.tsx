@@ -20,30 +20,61 @@ function Legend({ partners }: { partners: LivePartner[] }) {
   return Object.entries(STATES).map(([state, { label, swatch }]) => (
     <span key={state} className="flex items-center gap-1.5">
       <span className={`size-3 rounded-full ${swatch}`} />
-      <b className="font-semibold text-ink">{partners.filter((partner) => partner.state === state).length}</b> {label}
+      <b className="font-semibold text-ink">
+        {partners.filter((partner) => partner.state === state).length}
+      </b>{' '}
+      {label}
     </span>
   ));
 }
 
 /** Every partner on duty, and the orders that the list shows. */
-export function DispatchMap({ orders, pointedId }: { orders: DeskOrder[] | undefined; pointedId: string | null }) {
+export function DispatchMap({
+  orders,
+  pointedId,
+}: {
+  orders: DeskOrder[] | undefined;
+  pointedId: string | null;
+}) {
   const router = useRouter();
   const live = useLive<Page<LivePartner>>([], '/ops/live', { everyMs: 4000 });
   const partners = live.data?.items;
 
   const dots = useMemo(
-    () => partners?.map(({ id, lat, lng, state, name }) => ({ id, lat, lng, kind: state, label: `${nameOf(name)}, ${STATES[state].label}` })),
+    () =>
+      partners?.map(({ id, lat, lng, state, name }) => ({
+        id,
+        lat,
+        lng,
+        kind: state,
+        label: `${nameOf(name)}, ${STATES[state].label}`,
+      })),
     [partners],
   );
   const scene = useMemo((): Scene => {
     const pins = (orders ?? []).flatMap((order): Pin[] => {
       const shared = { small: order.id !== pointedId, onClick: () => router.push(orderHref(order.id)) };
       return [
-        { ...shared, ...pickupOf(order), id: `${order.id} pickup`, kind: 'pickup', label: `${order.code} from ${order.sellerName}` },
-        { ...shared, ...dropOf(order), id: `${order.id} drop`, kind: 'drop', label: `${order.code} to ${order.customerName}` },
+        {
+          ...shared,
+          ...pickupOf(order),
+          id: `${order.id} pickup`,
+          kind: 'pickup',
+          label: `${order.code} from ${order.sellerName}`,
+        },
+        {
+          ...shared,
+          ...dropOf(order),
+          id: `${order.id} drop`,
+          kind: 'drop',
+          label: `${order.code} to ${order.customerName}`,
+        },
       ];
     });
-    const lines = orders?.map((order) => ({ kind: order.id === pointedId ? ('route' as const) : ('faint' as const), points: routeOf(order) }));
+    const lines = orders?.map((order) => ({
+      kind: order.id === pointedId ? ('route' as const) : ('faint' as const),
+      points: routeOf(order),
+    }));
     return { pins, lines, dots };
   }, [orders, dots, pointedId, router]);
 

@@ -5,7 +5,13 @@ import { OrderStatus } from '@/orders/OrderStatus';
 import { orderHref } from '@/orders/wording';
 import { Ago } from '@/ui/Ago';
 
-export function OrderList({ orders, onPoint }: { orders: DeskOrder[]; onPoint: (id: string | null) => void }) {
+export function OrderList({
+  orders,
+  onPoint,
+}: {
+  orders: DeskOrder[];
+  onPoint: (id: string | null) => void;
+}) {
   return (
     <ul aria-label="Orders" className="divide-y" onMouseLeave={() => onPoint(null)}>
       {orders.map((order) => (
@@ -26,7 +32,9 @@ export function OrderList({ orders, onPoint }: { orders: DeskOrder[]; onPoint: (
               {order.pickupArea} <span className="text-muted">to</span> {order.dropArea}
             </span>
             <span className="flex justify-between gap-3 text-muted">
-              <span className="wrap-anywhere">{[order.sellerName, order.partnerName].filter(Boolean).join(' · ')}</span>
+              <span className="wrap-anywhere">
+                {[order.sellerName, order.partnerName].filter(Boolean).join(' · ')}
+              </span>
               <Ago at={order.createdAt} />
             </span>
           </Link>

@@ -43,6 +43,9 @@ const contentOf = (body: unknown) =>
     ? [...body].map(([name, part]) => [name, part instanceof File ? [part.name, part.size] : part])
     : body;
 
+const UNANSWERED =
+  'The server did not answer, so this may or may not have gone through. It is safe to send it again unchanged.';
+
 const write =
   (method: HttpRequest['method']) =>
   async <T = unknown>(path: string, body?: unknown, options: { key?: string } = {}): Promise<T> => {
@@ -52,6 +55,9 @@ const write =
       const answer = await authorised<T>(path, { method, body, headers: { 'Idempotency-Key': key } });
       unsettled.delete(action);
       return answer;
+    } catch (error) {
+      if (isRefusal(error, 'unreachable')) error.message = UNANSWERED;
+      throw error;
     } finally {
       void readAgain();
     }

@@ -14,11 +14,6 @@ export class ApiError extends Error {
     super(answer?.message ?? 'The server did not answer. Check the connection and try again.');
     this.code = answer?.code ?? 'unreachable';
   }
-
-  /** The server judged the request and said no. After any other failure it may have taken effect. */
-  get refused(): boolean {
-    return this.answer !== null && this.status < 500;
-  }
 }
 
 export const isRefusal = (error: unknown, code: ApiError['code']): error is ApiError =>

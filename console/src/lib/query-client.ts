@@ -1,7 +1,6 @@
 import type { StaffTopic } from '@partner/domain/contract/events';
 import { QueryClient, type Query } from '@tanstack/react-query';
 
-
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { topics: readonly StaffTopic[] };
@@ -16,7 +15,7 @@ export const queryClient = new QueryClient({
       // The server may be on this machine or the office network, so the browser's idea of "offline" is no guide.
       networkMode: 'always',
       // A retry waits for a hidden tab to be shown, and would silence its alerts. Polls and reconnects try again instead.
- retry: false,
+      retry: false,
     },
   },
 });

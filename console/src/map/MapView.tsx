@@ -7,8 +7,20 @@ import type { LiveMap } from './create-map';
 import type { Scene } from './scene';
 
 const WORDS = {
-  en: { map: 'Map', closer: 'Zoom in', farther: 'Zoom out', all: 'Show everything', failed: 'The map did not load. Reload the page to try again.' },
-  bn: { map: 'মানচিত্র', closer: 'বড় করুন', farther: 'ছোট করুন', all: 'সবটা দেখান', failed: 'মানচিত্র খোলেনি। পাতাটি আবার খুলে দেখুন।' },
+  en: {
+    map: 'Map',
+    closer: 'Zoom in',
+    farther: 'Zoom out',
+    all: 'Show everything',
+    failed: 'The map did not load. Reload the page to try again.',
+  },
+  bn: {
+    map: 'মানচিত্র',
+    closer: 'বড় করুন',
+    farther: 'ছোট করুন',
+    all: 'সবটা দেখান',
+    failed: 'মানচিত্র খোলেনি। পাতাটি আবার খুলে দেখুন।',
+  },
 };
 
 interface Props {
@@ -23,7 +35,11 @@ interface Props {
   className: string;
 }
 
-const pointsOf = ({ pins, dots = [], lines = [] }: Scene) => [...pins, ...dots, ...lines.flatMap(({ points }) => points)];
+const pointsOf = ({ pins, dots = [], lines = [] }: Scene) => [
+  ...pins,
+  ...dots,
+  ...lines.flatMap(({ points }) => points),
+];
 
 export function MapView({ scene, follow, focus, onPick, mapboxToken, language = 'en', className }: Props) {
   const element = useRef<HTMLDivElement>(null);
@@ -59,7 +75,7 @@ export function MapView({ scene, follow, focus, onPick, mapboxToken, language = 
   ];
 
   return (
-    <div className={`map relative isolate bg-land ${onPick ? '[&_canvas]:cursor-crosshair' : ''} ${className}`}>
+    <div className={`map relative isolate bg-land ${onPick ? '*:first:cursor-crosshair!' : ''} ${className}`}>
       <div ref={element} role="group" aria-label={words.map} className="isolate size-full" />
       {failed ? (
         <p className="absolute inset-0 grid place-items-center p-6 text-center text-muted">{words.failed}</p>

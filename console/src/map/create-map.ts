@@ -32,7 +32,7 @@ export function createMap(element: HTMLElement) {
   const [showLines, showDots, showPins] = [lineLayer(map), dotLayer(map), pinLayer(map)];
   const names = L.layerGroup().addTo(map);
   let language: Language = 'en';
-let boldLines: Line[] = [];
+  let boldLines: Line[] = [];
   let tiles: L.TileLayer | undefined;
   let fitting = false;
   let movedByHand = false;
@@ -64,7 +64,7 @@ let boldLines: Line[] = [];
     },
     show({ pins, dots = [], lines = [] }: Scene, inLanguage: Language) {
       language = inLanguage;
-boldLines = lines.filter(({ kind }) => kind !== 'faint');
+      boldLines = lines.filter(({ kind }) => kind !== 'faint');
       showLines(lines);
       showDots(dots);
       showPins(pins);

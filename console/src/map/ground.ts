@@ -19,33 +19,49 @@ export function addSketch(map: L.Map): void {
   pane.setAttribute('aria-hidden', 'true');
   const Grid = L.GridLayer.extend({ createTile: () => L.DomUtil.create('div', 'map-grid') });
   map.addLayer(new (Grid as typeof L.GridLayer)({ pane: SKETCH }));
-  L.polygon(outline, { color: colour('brand'), weight: 2, opacity: 0.5, fill: false, interactive: false }).addTo(map);
+  L.polygon(outline, {
+    color: colour('brand'),
+    weight: 2,
+    opacity: 0.5,
+    fill: false,
+    interactive: false,
+  }).addTo(map);
 }
 
 export const mapboxTiles = (token: string): L.TileLayer =>
-  L.tileLayer('https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}?access_token={token}', {
-    token: encodeURIComponent(token),
-    attribution:
-      '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> <a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a> <a href="https://apps.mapbox.com/feedback/">Improve this map</a>',
-  } as L.TileLayerOptions);
+  L.tileLayer(
+    'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}?access_token={token}',
+    {
+      token: encodeURIComponent(token),
+      attribution:
+        '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> <a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a> <a href="https://apps.mapbox.com/feedback/">Improve this map</a>',
+    } as L.TileLayerOptions,
+  );
 
 const crosses = (path: L.Point[], box: L.Bounds) =>
   path.some((to, index) => L.LineUtil.clipSegment(path[index - 1] ?? to, to, box));
 
 /** The names that fit in view without touching each other, a line, a pin or one of the map's controls. */
-export function placeNames(map: L.Map, language: Language, covered: readonly DOMRect[], lines: readonly Line[]): L.Marker[] {
+export function placeNames(
+  map: L.Map,
+  language: Language,
+  covered: readonly DOMRect[],
+  lines: readonly Line[],
+): L.Marker[] {
   const view = L.bounds([0, 0], map.getSize());
   const { x, y } = map.getContainer().getBoundingClientRect();
-  const taken = covered.map(({ left, top, right, bottom }) => L.bounds([left - x, top - y], [right - x, bottom - y]));
+  const taken = covered.map(({ left, top, right, bottom }) =>
+    L.bounds([left - x, top - y], [right - x, bottom - y]),
+  );
   const paths = lines.map(({ points }) => points.map((point) => map.latLngToContainerPoint(point)));
- return PLACES.flatMap((place) => {
+  return PLACES.flatMap((place) => {
     const name = language === 'bn' ? place.bengali : place.name;
     const centre = map.latLngToContainerPoint(place);
     const half = L.point((name.length * LETTER_WIDTH) / 2 + 8, 14);
     const box = L.bounds(centre.subtract(half), centre.add(half));
     if (!view.contains(box) || taken.some((other) => other.overlaps(box))) return [];
     if (paths.some((path) => crosses(path, box))) return [];
-taken.push(box);
+    taken.push(box);
     const html = textElement(name, 'absolute -translate-1/2 whitespace-nowrap text-muted');
     const icon = L.divIcon({ html, className: '', iconSize: [0, 0] });
     return L.marker(place, { icon, pane: SKETCH, interactive: false, keyboard: false });

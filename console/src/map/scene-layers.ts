@@ -72,14 +72,16 @@ export function dotLayer(map: L.Map) {
 
 export function lineLayer(map: L.Map) {
   const styles = lineStyles();
-  const group = L.featureGroup().addTo(map);
+  const group = L.layerGroup().addTo(map);
+  // Not on the canvas, where each change of line would repaint every dot.
+  const renderer = L.svg();
   let shown = '';
   return (lines: readonly Line[]) => {
     const wanted = JSON.stringify(lines);
     if (wanted === shown) return;
     shown = wanted;
     group.clearLayers();
-    for (const { kind, points } of lines) group.addLayer(L.polyline([...points], { ...styles[kind], interactive: false }));
-    group.bringToBack();
+    for (const { kind, points } of lines)
+      group.addLayer(L.polyline([...points], { ...styles[kind], renderer, interactive: false }));
   };
 }

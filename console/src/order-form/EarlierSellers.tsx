@@ -9,7 +9,8 @@ const SHOWN = 4;
 /** The latest sellers whose name holds what has been typed. */
 export function EarlierSellers({ typed, onChoose }: { typed: string; onChoose: (seller: Seller) => void }) {
   const search = typed.trim().slice(0, 100);
-  const sellers = useLive<Page<Seller>>([], '/ops/sellers', { query: { search }, keepPrevious: true }).data?.items;
+  const sellers = useLive<Page<Seller>>([], '/ops/sellers', { query: { search }, keepPrevious: true }).data
+    ?.items;
   if (!sellers?.length) return null;
   return (
     <div role="group" aria-label="Earlier sellers" className="flex flex-wrap items-center gap-2 text-sm">

@@ -33,10 +33,26 @@ export function StopFields({ stop, values, onEnter, children }: StopProps) {
           <TextField name={`${party}Phone`} label={`${Party}’s phone`} type="tel" rule={parseContactPhone} />
         </div>
         {children}
-        <TextArea name={`${stop}Address`} label={`${Stop} address`} limit={300} placeholder="With a landmark that the partner can find" />
+        <TextArea
+          name={`${stop}Address`}
+          label={`${Stop} address`}
+          limit={300}
+          placeholder="With a landmark that the partner can find"
+        />
         <div className={PAIR}>
-          <TextField name={`${stop}Pin`} label={`${Stop} pin`} rule={parseCoordinates} hint="Click the map, or paste coordinates." />
-          <TextField name={`${stop}Area`} label={`${Stop} area`} optional limit={60} placeholder={pin ? nearestPlace(pin).name : 'The nearest place'} />
+          <TextField
+            name={`${stop}Pin`}
+            label={`${Stop} pin`}
+            rule={parseCoordinates}
+            hint="Click the map, or paste coordinates."
+          />
+          <TextField
+            name={`${stop}Area`}
+            label={`${Stop} area`}
+            optional
+            limit={60}
+            placeholder={pin ? nearestPlace(pin).name : 'The nearest place'}
+          />
         </div>
       </Card>
     </div>
@@ -47,13 +63,36 @@ export function GoodsFields({ values }: { values: OrderValues }) {
   return (
     <Card title="Goods and trip">
       <div className={PAIR}>
-        <SelectField name="category" label="Kind" options={CATEGORIES.map((value) => ({ value, label: sentenceCase(value) }))} />
-        <TextField name="itemsCount" label="Items" inputMode="numeric" rule={(text) => parseDecimal(text, 0)} />
+        <SelectField
+          name="category"
+          label="Kind"
+          options={CATEGORIES.map((value) => ({ value, label: sentenceCase(value) }))}
+        />
+        <TextField
+          name="itemsCount"
+          label="Items"
+          inputMode="numeric"
+          rule={(text) => parseDecimal(text, 0)}
+        />
       </div>
       <TextArea name="note" label="Note for the partner" optional limit={500} />
       <div className={PAIR}>
-        <TextField name="tripKm" label="Road distance in km" optional inputMode="decimal" rule={parseKm} hint="Otherwise it is worked out from the route or the pins." />
-        <TextArea name="polyline" label="Route" optional rows={1} rule={(polyline) => routeIn({ ...values, polyline })} hint="An encoded polyline, or latitude and longitude pairs." />
+        <TextField
+          name="tripKm"
+          label="Road distance in km"
+          optional
+          inputMode="decimal"
+          rule={parseKm}
+          hint="Otherwise it is worked out from the route or the pins."
+        />
+        <TextArea
+          name="polyline"
+          label="Route"
+          optional
+          rows={1}
+          rule={(polyline) => routeIn({ ...values, polyline })}
+          hint="An encoded polyline, or latitude and longitude pairs."
+        />
       </div>
     </Card>
   );

@@ -15,15 +15,30 @@ import { EarlierSellers } from './EarlierSellers';
 import { GoodsFields, StopFields } from './OrderFields';
 import { PayPreview } from './PayPreview';
 import { PinMap } from './PinMap';
-import { BLANK, correctionOf, FIELD_OF, pinOf, pinText, requestOf, sellerValues, valuesOf, type OrderValues, type Stop } from './values';
+import {
+  BLANK,
+  correctionOf,
+  FIELD_OF,
+  pinOf,
+  pinText,
+  requestOf,
+  sellerValues,
+  valuesOf,
+  type OrderValues,
+  type Stop,
+} from './values';
 
-const pinsOf = (values: OrderValues) => [pinOf(values, 'pickup'), pinOf(values, 'drop')].filter((pin) => pin !== null);
+const pinsOf = (values: OrderValues) =>
+  [pinOf(values, 'pickup'), pinOf(values, 'drop')].filter((pin) => pin !== null);
 
 /** A new order, a new order copied from an earlier one, or the correction of an open one. */
 export function OrderForm({ copying, correcting }: { copying?: DeskOrder; correcting?: DeskOrder }) {
   const router = useRouter();
   const source = correcting ?? copying;
-  const { form, start, forget } = useDraft(`${copying?.id} ${correcting?.id}`, source ? valuesOf(source) : BLANK);
+  const { form, start, forget } = useDraft(
+    `${copying?.id} ${correcting?.id}`,
+    source ? valuesOf(source) : BLANK,
+  );
   const values = useWatch({ control: form.control }) as OrderValues;
   const [stop, setStop] = useState<Stop>(correcting ? 'drop' : 'pickup');
   const [focus, setFocus] = useState(() => pinsOf(values));
@@ -34,7 +49,8 @@ export function OrderForm({ copying, correcting }: { copying?: DeskOrder; correc
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ name, type, values: typed }) => type === 'change' && name?.endsWith('Pin') && setFocus(pinsOf(typed)),
+        callback: ({ name, type, values: typed }) =>
+          type === 'change' && name?.endsWith('Pin') && setFocus(pinsOf(typed)),
       }),
     [form],
   );
@@ -65,7 +81,12 @@ export function OrderForm({ copying, correcting }: { copying?: DeskOrder; correc
   }
 
   return (
-    <Form form={form} onSubmit={save} fieldOf={FIELD_OF} className="grid grid-cols-1 items-start gap-5 lg:grid-cols-2">
+    <Form
+      form={form}
+      onSubmit={save}
+      fieldOf={FIELD_OF}
+      className="grid grid-cols-1 items-start gap-5 lg:grid-cols-2"
+    >
       <div className="space-y-5">
         <StopFields stop="pickup" values={values} onEnter={setStop}>
           {!values.sellerPhone && <EarlierSellers typed={values.sellerName} onChoose={chooseSeller} />}
@@ -74,7 +95,14 @@ export function OrderForm({ copying, correcting }: { copying?: DeskOrder; correc
         <GoodsFields values={values} />
       </div>
       <Card flush className="lg:sticky lg:top-22">
-        <PinMap values={values} stop={stop} focus={focus} onStop={setStop} onFocus={setFocus} onPin={(which: Stop, point: Point) => fill(`${which}Pin`, pinText(point))} />
+        <PinMap
+          values={values}
+          stop={stop}
+          focus={focus}
+          onStop={setStop}
+          onFocus={setFocus}
+          onPin={(which: Stop, point: Point) => fill(`${which}Pin`, pinText(point))}
+        />
         <div className="space-y-4 border-t p-4">
           <PayPreview values={values} correcting={correcting} />
           {correcting && <ReasonField />}

@@ -15,7 +15,8 @@ function afterCorrection(order: DeskOrder, quote: PaySum, values: OrderValues) {
 }
 
 function whyNoPay(error: Error | null, asked: boolean): string {
-  if (error) return Object.values((error instanceof ApiError && error.answer?.fields) || {})[0] ?? error.message;
+  if (error)
+    return Object.values((error instanceof ApiError && error.answer?.fields) || {})[0] ?? error.message;
   return asked ? 'Working it out' : 'Shown once both pins are set and the trip’s fields are valid.';
 }
 
@@ -29,12 +30,22 @@ export function PayPreview({ values, correcting }: { values: OrderValues; correc
   });
   const sum = quote && (correcting ? afterCorrection(correcting, quote, values) : quote);
   return (
-    <div role="status" aria-label="Partner’s pay" className="flex min-h-12 items-center justify-between gap-4">
+    <div
+      role="status"
+      aria-label="Partner’s pay"
+      className="flex min-h-12 items-center justify-between gap-4"
+    >
       <div className="text-sm">
         <p className="font-medium">Partner’s pay</p>
-        <p className={error ? 'text-bad' : 'text-muted'}>{sum ? paySumText(sum) : whyNoPay(error, trip !== null)}</p>
+        <p className={error ? 'text-bad' : 'text-muted'}>
+          {sum ? paySumText(sum) : whyNoPay(error, trip !== null)}
+        </p>
       </div>
-      {sum && <p className="text-3xl font-semibold text-brand tabular-nums">{formatRupees(payFor(sum.tripM, sum))}</p>}
+      {sum && (
+        <p className="text-3xl font-semibold text-brand tabular-nums">
+          {formatRupees(payFor(sum.tripM, sum))}
+        </p>
+      )}
     </div>
   );
 }

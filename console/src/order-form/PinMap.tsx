@@ -74,7 +74,17 @@ interface Props {
 export function PinMap({ values, stop, focus, onStop, onFocus, onPin }: Props) {
   const pins = STOPS.flatMap(({ value: kind }): Pin[] => {
     const point = pinOf(values, kind);
-    return point ? [{ ...point, id: kind, kind, label: `${sentenceCase(kind)} on the map`, onDrag: (to) => onPin(kind, to) }] : [];
+    return point
+      ? [
+          {
+            ...point,
+            id: kind,
+            kind,
+            label: `${sentenceCase(kind)} on the map`,
+            onDrag: (to) => onPin(kind, to),
+          },
+        ]
+      : [];
   });
   const route = routeIn(values);
   const points = (route.ok && route.value) || pins;

@@ -13,14 +13,16 @@ globalThis.addEventListener?.('beforeunload', (event) => drafts.size > 0 && even
 export function useDraft(name: string, initial: OrderValues) {
   const [{ start, typed }] = useState(drafts.get(name) ?? { start: initial, typed: initial });
   const form = useForm({ defaultValues: typed });
-const done = useRef(false);
+  const done = useRef(false);
 
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback({ values }) {
-          const untouched = Object.entries(start).every(([field, text]) => values[field as keyof OrderValues] === text);
+          const untouched = Object.entries(start).every(
+            ([field, text]) => values[field as keyof OrderValues] === text,
+          );
           if (untouched || done.current) drafts.delete(name);
           else drafts.set(name, { start, typed: { ...values } });
         },
@@ -29,9 +31,9 @@ const done = useRef(false);
   );
 
   function forget() {
-done.current = true;
-drafts.delete(name);
-}
+    done.current = true;
+    drafts.delete(name);
+  }
 
-return { form, start, forget };
+  return { form, start, forget };
 }

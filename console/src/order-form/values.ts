@@ -30,7 +30,12 @@ export const BLANK = {
 };
 export type OrderValues = typeof BLANK;
 
-export const FIELD_OF = { pickupLat: 'pickupPin', pickupLng: 'pickupPin', dropLat: 'dropPin', dropLng: 'dropPin' } as const;
+export const FIELD_OF = {
+  pickupLat: 'pickupPin',
+  pickupLng: 'pickupPin',
+  dropLat: 'dropPin',
+  dropLng: 'dropPin',
+} as const;
 
 export const pinText = ({ lat, lng }: Point): string => `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
 
@@ -73,7 +78,9 @@ export function routeIn(values: OrderValues): Parsed<Point[] | null> {
   const [pickup, drop] = [pinOf(values, 'pickup'), pinOf(values, 'drop')];
   const text = values.polyline.trim();
   if (!text || !pickup || !drop) return clean(null);
-  const numbers = latinDigits(text).match(/-?\d+(\.\d+)?/g)?.map(Number);
+  const numbers = latinDigits(text)
+    .match(/-?\d+(\.\d+)?/g)
+    ?.map(Number);
   if (!numbers) return parseRoute(text, pickup, drop);
   if (numbers.length % 2) return refused('not_a_route');
   const points = numbers.flatMap((lat, index) => (index % 2 ? [] : { lat, lng: numbers[index + 1] ?? 0 }));
@@ -94,9 +101,18 @@ export function requestOf(values: OrderValues) {
 }
 
 /** Only what was edited, so that a colleague's correction of something else stands. */
-export function correctionOf(values: OrderValues, before: OrderValues): Partial<ReturnType<typeof requestOf>> {
+export function correctionOf(
+  values: OrderValues,
+  before: OrderValues,
+): Partial<ReturnType<typeof requestOf>> {
   const old: Record<string, unknown> = requestOf(before);
-  const movedStops = (['pickup', 'drop'] as const).filter((stop) => values[`${stop}Pin`] !== before[`${stop}Pin`]);
+  const movedStops = (['pickup', 'drop'] as const).filter(
+    (stop) => values[`${stop}Pin`] !== before[`${stop}Pin`],
+  );
   const withPins = movedStops.flatMap((stop) => [`${stop}Lat`, `${stop}Lng`, `${stop}Area`]);
-  return Object.fromEntries(Object.entries(requestOf(values)).filter(([name, value]) => value !== old[name] || withPins.includes(name)));
+  return Object.fromEntries(
+    Object.entries(requestOf(values)).filter(
+      ([name, value]) => value !== old[name] || withPins.includes(name),
+    ),
+  );
 }

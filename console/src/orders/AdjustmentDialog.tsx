@@ -11,9 +11,19 @@ export function AmountField({ optional }: { optional?: boolean }) {
   const typed = parseRupees(useWatch({ name: 'amount' }));
   const paise = typed.ok ? typed.value : 0;
   const effect =
-    paise > 0 ? `Adds ${formatRupees(paise)} to their balance.` : `Takes ${formatRupees(-paise)} from their balance.`;
+    paise > 0
+      ? `Adds ${formatRupees(paise)} to their balance.`
+      : `Takes ${formatRupees(-paise)} from their balance.`;
   const help = optional ? 'Leave it empty to pay nothing.' : 'A minus sign takes money back.';
-  return <TextField name="amount" label="Amount in rupees" rule={parseRupees} optional={optional} hint={paise ? effect : help} />;
+  return (
+    <TextField
+      name="amount"
+      label="Amount in rupees"
+      rule={parseRupees}
+      optional={optional}
+      hint={paise ? effect : help}
+    />
+  );
 }
 
 interface Props {
@@ -32,7 +42,11 @@ export function AdjustmentDialog({ partnerId, partnerName, orderId, onClose }: P
       done="Adjustment recorded"
       onClose={onClose}
       onSubmit={({ amount, reason }) =>
-        api.post(`/ops/partners/${partnerId}/adjustments`, { amount: valueOf(parseRupees(amount)), reason, orderId })
+        api.post(`/ops/partners/${partnerId}/adjustments`, {
+          amount: valueOf(parseRupees(amount)),
+          reason,
+          orderId,
+        })
       }
     >
       <AmountField />

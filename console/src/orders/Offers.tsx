@@ -31,8 +31,14 @@ function outcomeOf(offer: DeskOffer) {
 const COLUMNS: Column<DeskOffer>[] = [
   { header: 'Partner', cell: (offer) => nameOf(offer.partnerName) },
   { header: 'To pickup', cell: (offer) => formatDistance(offer.pickupDistanceM), right: true },
-  { header: 'Sent', cell: (offer) => <span className="whitespace-nowrap">{formatSeconds(offer.sentAt)}</span> },
-  { header: 'Reached phone', cell: ({ seenAt, state }) => (seenAt || state === 'accepted' || state === 'rejected' ? 'Yes' : 'No') },
+  {
+    header: 'Sent',
+    cell: (offer) => <span className="whitespace-nowrap">{formatSeconds(offer.sentAt)}</span>,
+  },
+  {
+    header: 'Reached phone',
+    cell: ({ seenAt, state }) => (seenAt || state === 'accepted' || state === 'rejected' ? 'Yes' : 'No'),
+  },
   { header: 'Outcome', cell: outcomeOf },
 ];
 

@@ -13,6 +13,7 @@ import { Facts } from '@/ui/Facts';
 import { ReasonDialog } from '@/ui/FormDialog';
 import { Loaded } from '@/ui/States';
 import { AdjustmentDialog } from './AdjustmentDialog';
+import { ChatLink } from './ChatLink';
 import { interventionsFor, type Intervention } from './interventions';
 import { OrderStatus } from './OrderStatus';
 import { PhoneLink } from './PhoneLink';
@@ -28,11 +29,22 @@ type Opened =
   | { kind: 'adjust'; partnerId: string; partnerName: string | null }
   | { kind: 'release' };
 
-function OpenDialog({ order, opened, onClose }: { order: DeskOrderDetail; opened: Opened; onClose: () => void }) {
+function OpenDialog({
+  order,
+  opened,
+  onClose,
+}: {
+  order: DeskOrderDetail;
+  opened: Opened;
+  onClose: () => void;
+}) {
   if (opened.kind === 'release') return <ReleaseDialog order={order} onClose={onClose} />;
   if (opened.kind === 'resolve') return <ResolveDialog item={opened.item} onClose={onClose} />;
   if (opened.kind === 'adjust') return <AdjustmentDialog {...opened} orderId={order.id} onClose={onClose} />;
-  const { route, body, label, consequence, done, ends } = opened.action;
+  const { route, body, label, done, ends } = opened.action;
+  // What an ending costs changes as the partner rides on.
+  const { consequence } =
+    interventionsFor(order, true).find((action) => action.label === label) ?? opened.action;
   return (
     <ReasonDialog
       title={`${label}: ${order.code}`}
@@ -102,7 +114,7 @@ const contact = (name: string, phone: string) => (
 );
 
 /** An order in brief, with whom to call and its actions, for placing beside a chat or a list. */
-export function OrderActions({ orderId }: { orderId: string }) {
+export function OrderActions({ orderId, chatLink }: { orderId: string; chatLink?: boolean }) {
   return (
     <Loaded query={useOrder(orderId)}>
       {(order) => (
@@ -112,6 +124,7 @@ export function OrderActions({ orderId }: { orderId: string }) {
               {order.code}
             </Link>
             <OrderStatus order={order} />
+            {chatLink && order.partnerId && <ChatLink partnerId={order.partnerId} />}
           </div>
           <Facts
             facts={{

@@ -1,28 +1,23 @@
 import type { DeskOrderDetail, DeskPartner } from '@partner/domain/contract/desk';
 import { formatRupees } from '@partner/domain/rules/money';
+import { formatVehicleNumber } from '@partner/domain/rules/registration';
 import { isBeforePickup } from '@partner/domain/rules/stages';
-import { chatbubblesOutline } from 'ionicons/icons';
 import Link from 'next/link';
 import { sentenceCase } from '@/lib/format';
 import { useMay } from '@/lib/session';
 import { Ago } from '@/ui/Ago';
-import { LinkButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CopyButton } from '@/ui/CopyButton';
 import { Facts } from '@/ui/Facts';
+import { ChatLink } from './ChatLink';
 import { PhoneLink } from './PhoneLink';
 import { itemsText, nameOf, paySumText } from './wording';
 
 function PartnerCard({ partner }: { partner: DeskPartner }) {
   const { id, name, vehicleType, vehicleNumber, position, contactAt } = partner;
   const reviews = useMay('operations');
-  const chat = useMay('support') && (
-    <LinkButton small icon={chatbubblesOutline} href={`/support/?partner=${id}`}>
-      Chat
-    </LinkButton>
-  );
   return (
-    <Card title="Partner" actions={chat}>
+    <Card title="Partner" actions={<ChatLink partnerId={id} />}>
       <Facts
         facts={{
           Name: reviews ? (
@@ -33,7 +28,7 @@ function PartnerCard({ partner }: { partner: DeskPartner }) {
             nameOf(name)
           ),
           Phone: name !== null && <PhoneLink phone={partner.phone} />,
-          Vehicle: vehicleType && `${sentenceCase(vehicleType)} ${vehicleNumber ?? ''}`,
+          Vehicle: vehicleType && `${sentenceCase(vehicleType)} ${formatVehicleNumber(vehicleNumber ?? '')}`,
           'Last position': position && <Ago at={position.recordedAt} />,
           'Last contact': contactAt && <Ago at={contactAt} />,
         }}
@@ -62,7 +57,11 @@ export function OrderDetails({ order }: { order: DeskOrderDetail }) {
     <>
       <Card title="Links to share" description="Each link shows a code, so keep both from the partner.">
         <SharedLink title="Seller’s slip" use="Pickup code and who is coming" url={order.sellerUrl} />
-        <SharedLink title="Customer’s tracking page" use="Delivery code and live map" url={order.trackingUrl} />
+        <SharedLink
+          title="Customer’s tracking page"
+          use="Delivery code and live map"
+          url={order.trackingUrl}
+        />
       </Card>
       {order.partner && <PartnerCard partner={order.partner} />}
       <Card title="Pickup">
@@ -71,7 +70,9 @@ export function OrderDetails({ order }: { order: DeskOrderDetail }) {
             Seller: order.sellerName,
             Phone: <PhoneLink phone={order.sellerPhone} />,
             Address: `${order.pickupAddress}\n${order.pickupArea}`,
-            'Pickup code': awaitsPickup && <b className="font-semibold tracking-widest">{order.pickupCode}</b>,
+            'Pickup code': awaitsPickup && (
+              <b className="font-semibold tracking-widest">{order.pickupCode}</b>
+            ),
           }}
         />
       </Card>

@@ -16,7 +16,13 @@ function sceneOf(order: DeskOrderDetail, trail: TrailPing[]): Scene {
     { id: 'drop', kind: 'drop', label: `Drop: ${order.customerName}`, ...dropOf(order) },
   ];
   if (partner?.position) {
-    pins.push({ id: 'partner', kind: 'partner', label: nameOf(partner.name), faded: partner.silent, ...partner.position });
+    pins.push({
+      id: 'partner',
+      kind: 'partner',
+      label: nameOf(partner.name),
+      faded: partner.silent,
+      ...partner.position,
+    });
   }
   // An order that changed hands has a trail for each partner.
   const rides = [...new Set(trail.map(({ partnerId }) => partnerId))].map((id) => ({
@@ -25,7 +31,11 @@ function sceneOf(order: DeskOrderDetail, trail: TrailPing[]): Scene {
   }));
   const dots = trail
     .filter(({ mocked }) => mocked)
-    .map((ping) => ({ ...ping, kind: 'mocked' as const, label: `Mocked at ${formatSeconds(ping.recordedAt)}` }));
+    .map((ping) => ({
+      ...ping,
+      kind: 'mocked' as const,
+      label: `Mocked at ${formatSeconds(ping.recordedAt)}`,
+    }));
   return { pins, dots, lines: [{ kind: 'route', points: routeOf(order) }, ...rides] };
 }
 
@@ -43,7 +53,11 @@ export function OrderMap({ order }: { order: DeskOrderDetail }) {
         </span>
         <span className="flex items-center gap-2">
           <span className="w-6 border-t-4 border-partner" />
-          {isError ? 'The trail could not be loaded' : count ? `Trail of ${count} ${count === 1 ? 'position' : 'positions'}` : 'No trail'}
+          {isError
+            ? 'The trail could not be loaded'
+            : count
+              ? `Trail of ${count} ${count === 1 ? 'position' : 'positions'}`
+              : 'No trail'}
         </span>
       </p>
     </Card>

@@ -1,4 +1,5 @@
 import type { DeskOrderDetail } from '@partner/domain/contract/desk';
+import { useState } from 'react';
 import { api } from '@/lib/api';
 import { Ago } from '@/ui/Ago';
 import { CheckField } from '@/ui/Fields';
@@ -9,6 +10,14 @@ import { nameOf } from './wording';
 
 export function ReleaseDialog({ order, onClose }: { order: DeskOrderDetail; onClose: () => void }) {
   const { partner } = order;
+  const [meantFor] = useState(order.partnerId);
+
+  async function release(body: { reason: string; force: boolean }) {
+    if (partner && partner.id !== meantFor)
+      throw new Error('Another partner has taken this order meanwhile.');
+    await api.post(`/ops/orders/${order.id}/release`, body);
+  }
+
   return (
     <FormDialog
       title={`Release ${order.code}`}
@@ -17,7 +26,7 @@ export function ReleaseDialog({ order, onClose }: { order: DeskOrderDetail; onCl
       submitLabel="Release"
       done="Order released"
       onClose={onClose}
-      onSubmit={(body) => api.post(`/ops/orders/${order.id}/release`, body)}
+      onSubmit={release}
     >
       {partner?.silent && (
         <>
@@ -28,10 +37,15 @@ export function ReleaseDialog({ order, onClose }: { order: DeskOrderDetail; onCl
                 , last heard from <Ago at={partner.contactAt} />
               </>
             )}
-            . They may have collected the goods without signal. Call the partner on <PhoneLink phone={partner.phone} /> or the
-            seller on <PhoneLink phone={order.sellerPhone} /> first.
+            . They may have collected the goods without signal. Call the partner on{' '}
+            <PhoneLink phone={partner.phone} /> or the seller on <PhoneLink phone={order.sellerPhone} />{' '}
+            first.
           </Notice>
-          <CheckField name="force" label="I have checked, and want to release it anyway" required="Tick this to release the order." />
+          <CheckField
+            name="force"
+            label="I have checked, and want to release it anyway"
+            required="Tick this to release the order."
+          />
         </>
       )}
       <ReasonField hint="The partner reads this." />

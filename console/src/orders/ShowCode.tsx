@@ -13,7 +13,11 @@ export function ShowCode({ order }: { order: DeskOrderDetail }) {
   const [shown, show] = useState<CustomerCode | null>(null);
   return (
     <>
-      <ActionButton small icon={eyeOutline} action={async () => show(await api.post(`/ops/orders/${order.id}/show-code`))}>
+      <ActionButton
+        small
+        icon={eyeOutline}
+        action={async () => show(await api.post(`/ops/orders/${order.id}/show-code`))}
+      >
         Customer’s code and text
       </ActionButton>
       {shown && (
@@ -21,8 +25,8 @@ export function ShowCode({ order }: { order: DeskOrderDetail }) {
           title="Customer’s code"
           description={
             <>
-              Give it only to the customer, on <PhoneLink phone={order.customerPhone} />, and never to the partner. This look is in
-              the audit log.
+              Give it only to the customer, on <PhoneLink phone={order.customerPhone} />, and never to the
+              partner. This look is in the audit log.
             </>
           }
           onClose={() => show(null)}
@@ -33,7 +37,11 @@ export function ShowCode({ order }: { order: DeskOrderDetail }) {
             </p>
             <p className="rounded-xl bg-fill p-4 text-sm wrap-anywhere whitespace-pre-line">{shown.text}</p>
             <div className="flex flex-wrap justify-end gap-2">
-              <LinkButton small icon={chatboxOutline} href={`sms:${order.customerPhone}?body=${encodeURIComponent(shown.text)}`}>
+              <LinkButton
+                small
+                icon={chatboxOutline}
+                href={`sms:${order.customerPhone}?body=${encodeURIComponent(shown.text)}`}
+              >
                 Open in messages
               </LinkButton>
               <CopyButton text={shown.text} label="Copy text" />

@@ -36,7 +36,8 @@ const FIELD_NAMES: Record<string, string> = {
   polyline: 'route',
 };
 
-const fieldName = (field: string) => FIELD_NAMES[field] ?? field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+const fieldName = (field: string) =>
+  FIELD_NAMES[field] ?? field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
 /** An event in words. `warnings` are what a dispatcher should not overlook. */
 export function describeEvent(event: OrderEvent) {

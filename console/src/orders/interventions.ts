@@ -1,7 +1,13 @@
 import type { DeskOrderDetail } from '@partner/domain/contract/desk';
 import { formatRupees } from '@partner/domain/rules/money';
 import { isActive, isBeforePickup, isOpen } from '@partner/domain/rules/stages';
-import { banOutline, checkmarkDoneOutline, closeCircleOutline, lockOpenOutline, megaphoneOutline } from 'ionicons/icons';
+import {
+  banOutline,
+  checkmarkDoneOutline,
+  closeCircleOutline,
+  lockOpenOutline,
+  megaphoneOutline,
+} from 'ionicons/icons';
 import { nameOf } from './wording';
 
 /** An action that needs only a reason. It is fixed when its dialog opens, so it cannot turn into a later step. */
@@ -21,8 +27,10 @@ export interface Intervention {
 function endingOf({ status }: DeskOrderDetail): string {
   if (status === 'offered') return 'Its offers are withdrawn. Nobody is paid.';
   if (status === 'accepted') return 'The partner is told at once. Nothing is paid before pickup.';
-  if (status === 'at_pickup') return 'The partner has reached the seller, so pay for the wasted trip is proposed next.';
-  const pay = status === 'at_drop' ? 'at least the full trip' : 'base pay plus the distance ridden since pickup';
+  if (status === 'at_pickup')
+    return 'The partner has reached the seller, so pay for the wasted trip is proposed next.';
+  const pay =
+    status === 'at_drop' ? 'at least the full trip' : 'base pay plus the distance ridden since pickup';
   return `The partner is paid ${pay} and takes the goods back to the seller.`;
 }
 
@@ -33,7 +41,8 @@ function confirmationOf({ status, payout, partnerName }: DeskOrderDetail): Inter
         ...shared,
         body: { stage: 'picked_up' },
         label: 'Confirm pickup',
-        consequence: 'This stands in for the pickup code. First check with the seller that the partner has the goods.',
+        consequence:
+          'This stands in for the pickup code. First check with the seller that the partner has the goods.',
         done: 'Pickup confirmed',
       }
     : {
@@ -59,16 +68,31 @@ export function interventionsFor(order: DeskOrderDetail, dispatches: boolean): I
       urgent: true,
     },
     isActive(status) && confirmationOf(order),
-    dispatches && status === 'offered' && {
-      route: 'reoffer',
-      label: 'Re-offer',
-      icon: megaphoneOutline,
-      consequence: 'Offers start again from the nearest partner, including those who turned it down.',
-      done: 'Offered again',
-      urgent: order.attention.some(({ kind }) => kind === 'unaccepted'),
-    },
-    dispatches && isActive(status) && { ...ending, route: 'fail', label: 'Mark as failed', icon: banOutline, done: 'Marked as failed' },
-    dispatches && isOpen(status) && { ...ending, route: 'cancel', label: 'Cancel order', icon: closeCircleOutline, done: 'Order cancelled' },
+    dispatches &&
+      status === 'offered' && {
+        route: 'reoffer',
+        label: 'Re-offer',
+        icon: megaphoneOutline,
+        consequence: 'Offers start again from the nearest partner, including those who turned it down.',
+        done: 'Offered again',
+        urgent: order.attention.some(({ kind }) => kind === 'unaccepted'),
+      },
+    dispatches &&
+      isActive(status) && {
+        ...ending,
+        route: 'fail',
+        label: 'Mark as failed',
+        icon: banOutline,
+        done: 'Marked as failed',
+      },
+    dispatches &&
+      isOpen(status) && {
+        ...ending,
+        route: 'cancel',
+        label: 'Cancel order',
+        icon: closeCircleOutline,
+        done: 'Order cancelled',
+      },
   ];
   return candidates.filter((candidate) => candidate !== false);
 }

@@ -6,7 +6,9 @@ import { useLive } from '@/lib/live';
 
 /** Polled as well, since a partner's position and silence change without a notice. */
 export const useOrder = (id: string) =>
-  useLive<DeskOrderDetail>(['orders', 'attention'], `/ops/orders/${encodeURIComponent(id)}`, { everyMs: 5000 });
+  useLive<DeskOrderDetail>(['orders', 'attention'], `/ops/orders/${encodeURIComponent(id)}`, {
+    everyMs: 5000,
+  });
 
 async function readTrail(orderId: string): Promise<TrailPing[]> {
   const trail: TrailPing[] = [];
@@ -21,4 +23,9 @@ async function readTrail(orderId: string): Promise<TrailPing[]> {
 
 /** Read whole each time, because a backlog from a dead zone fills in the middle. */
 export const useTrail = ({ id }: DeskOrderDetail) =>
-  useQuery({ queryKey: ['trail', id], queryFn: () => readTrail(id), refetchInterval: 10_000, meta: { topics: [] } });
+  useQuery({
+    queryKey: ['trail', id],
+    queryFn: () => readTrail(id),
+    refetchInterval: 10_000,
+    meta: { topics: [] },
+  });

@@ -24,7 +24,7 @@ export function ConfirmReturn({ slip, link }: { slip: Slip; link: LinkState<Slip
   }
 
   return (
-    <div className="sticky bottom-0 mt-auto space-y-3 bg-white p-5">
+    <div className="sticky bottom-0 mt-auto space-y-3 border-t bg-white p-5">
       {step === 'failed' && <Notice tone="bad">{words.returnFailed}</Notice>}
       {step !== 'waiting' && (
         <>

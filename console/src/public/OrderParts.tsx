@@ -1,5 +1,6 @@
 import type { Slip, Tracking } from '@partner/domain/contract/tracking';
 import { areaName } from '@partner/domain/rules/malda/places';
+import { formatVehicleNumber } from '@partner/domain/rules/registration';
 import { ORDER_STATUSES, type OrderStatus } from '@partner/domain/rules/stages';
 import { bicycle, call, cloudOffline, unlink } from 'ionicons/icons';
 import type { ReactNode } from 'react';
@@ -142,7 +143,10 @@ export function PartnerRow({
   children?: ReactNode;
 }) {
   const words = useWords(SHARED_WORDS);
-  const vehicle = [partner.vehicleType && words.vehicles[partner.vehicleType], partner.vehicleNumber];
+  const vehicle = [
+    partner.vehicleType && words.vehicles[partner.vehicleType],
+    formatVehicleNumber(partner.vehicleNumber ?? ''),
+  ];
   return (
     <section aria-label={words.partner} className="flex items-center gap-3">
       <Icon icon={bicycle} className="size-12 rounded-full bg-partner p-3 text-white" />

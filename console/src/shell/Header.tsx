@@ -43,7 +43,9 @@ function SoundSwitch() {
         chime();
       }}
     >
-      <span className="max-sm:sr-only">{on ? 'Sound is on' : 'Turn sound on'}</span>
+      <span className="sr-only sm:not-sr-only sm:whitespace-nowrap">
+        {on ? 'Sound is on' : 'Turn sound on'}
+      </span>
     </Button>
   );
 }
@@ -66,7 +68,7 @@ export function Header({ connection, onMenu }: { connection: Connection; onMenu:
       </p>
       <OwnPasswordButton />
       <Button small icon={logOutOutline} onClick={signOut}>
-        <span className="max-sm:sr-only">Sign out</span>
+        <span className="sr-only sm:not-sr-only sm:whitespace-nowrap">Sign out</span>
       </Button>
     </header>
   );

@@ -39,7 +39,8 @@ export const SECTION_GROUPS: Record<string, Section[]> = {
     {
       href: '/attention/',
       label: 'Needs attention',
-      icon: alertCircleOutline, Badge: AttentionBadge,
+      icon: alertCircleOutline,
+      Badge: AttentionBadge,
       roles: ['operations', 'support'],
     },
     {

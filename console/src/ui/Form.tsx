@@ -8,11 +8,9 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { ApiError, isRefusal, messageOf } from '@/lib/http';
+import { ApiError, messageOf } from '@/lib/http';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
-
-const RESEND_ADVICE = 'It may have gone through, so send it again unchanged: that never does it twice.';
 
 export interface FormProps<T extends FieldValues> {
   form: UseFormReturn<T>;
@@ -33,7 +31,7 @@ export function Form<T extends FieldValues>({
 }: FormProps<T>) {
   function showFailure(error: unknown, element: HTMLFormElement) {
     const refused = Object.entries((error instanceof ApiError && error.answer?.fields) || {});
-    const unplaced = refused.length > 0 ? [] : [messageOf(error), ...(isRefusal(error, 'unreachable') ? [RESEND_ADVICE] : [])];
+    const unplaced = refused.length > 0 ? [] : [messageOf(error)];
     for (const [field, message] of refused) {
       const name = fieldOf?.[field] ?? fieldOf?.[field.split('.')[0] ?? ''] ?? (field as Path<T>);
       if (!element.elements.namedItem(name)) unplaced.push(`${field}: ${message}`);

@@ -45,7 +45,10 @@ export default function DispatchPage() {
   const status = useStore(chosenStatus);
   const [search, setSearch] = useState('');
   const [pointedId, setPointedId] = useState<string | null>(null);
-  const list = usePaged<DeskOrder>('orders', '/ops/orders', { ...(search ? { search } : { status }), limit: 100 });
+  const list = usePaged<DeskOrder>('orders', '/ops/orders', {
+    ...(search ? { search } : { status }),
+    limit: 100,
+  });
   const troubles = useAttention().data?.items.length ?? 0;
 
   const actions = (
@@ -77,7 +80,13 @@ export default function DispatchPage() {
           </div>
           <div className="relative min-h-0 grow overflow-y-auto">
             <Loaded query={list.result}>
-              {({ items }) => (items.length > 0 ? <OrderList orders={items} onPoint={setPointedId} /> : <NoOrders searched={search !== ''} />)}
+              {({ items }) =>
+                items.length > 0 ? (
+                  <OrderList orders={items} onPoint={setPointedId} />
+                ) : (
+                  <NoOrders searched={search !== ''} />
+                )
+              }
             </Loaded>
           </div>
           <div className="border-t p-3 empty:hidden">

@@ -24,7 +24,9 @@ export default function AttentionPage() {
 
   return (
     <Page title="Needs attention" description="Longest waiting first">
-      <div className={`grid grid-cols-1 items-start gap-5 ${orderId ? 'lg:grid-cols-[26rem_minmax(0,1fr)]' : ''}`}>
+      <div
+        className={`grid grid-cols-1 items-start gap-5 ${orderId ? 'lg:grid-cols-[26rem_minmax(0,1fr)]' : ''}`}
+      >
         <Card flush>
           <Loaded query={query}>
             {({ items }) =>
@@ -41,7 +43,7 @@ export default function AttentionPage() {
         {orderId && (
           <div ref={panel} className="max-lg:order-first lg:sticky lg:top-22">
             <Card>
-              <OrderActions orderId={orderId} />
+              <OrderActions orderId={orderId} chatLink />
             </Card>
           </div>
         )}

@@ -13,7 +13,11 @@ function CopyOf({ id }: { id: string }) {
 export default function NewOrderPage() {
   const from = useSearchParams().get('from');
   return (
-    <Page title="New order" description="It is offered to the nearest partner as soon as you create it." back={{ href: '/', label: 'Back to Dispatch' }}>
+    <Page
+      title="New order"
+      description="It is offered to the nearest partner as soon as you create it."
+      back={{ href: '/', label: 'Back to Dispatch' }}
+    >
       {from ? <CopyOf id={from} /> : <OrderForm />}
     </Page>
   );
