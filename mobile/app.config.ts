@@ -1,15 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  API_URL,
-  APP_ID = 'in.malda.partner',
-  GOOGLE_MAPS_ANDROID_KEY,
-  PASSKEY_DOMAIN,
-  RELEASE,
-} = process.env;
+const API_URL = process.env.API_URL || undefined;
+const APP_ID = process.env.APP_ID || 'org.malda.partner';
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN || undefined;
 
 // Release builds of Android and iOS refuse plain HTTP, so such a build could never sign anyone in.
-if (RELEASE && !API_URL?.startsWith('https://')) {
+if (process.env.RELEASE && !API_URL?.startsWith('https://')) {
   throw new Error('A release build needs API_URL set to the https:// address of the service.');
 }
 
