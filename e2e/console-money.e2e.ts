@@ -82,7 +82,7 @@ test('staff release, batch, export and answer payouts, and the statement reconci
 });
 
 test('new pay rates and a new incentive reach the app', async ({ browser, page, server, town }) => {
-  const rider = await town.rider();
+  const rider = await town.partner();
   await openConsole(page, '/settings/');
   await page.getByLabel('Base pay').fill('৩০');
   await page.getByLabel('Pay per km').fill('8.55');
@@ -110,8 +110,10 @@ test('new pay rates and a new incentive reach the app', async ({ browser, page, 
 
   const phone = await openApp(browser, server.url, { rider });
   await expect(shown(phone, '0 of 1 delivery')).toBeVisible();
-  await rider.ping();
+  await phone.goto('about:blank');
+  await rider.goOnline();
   await rider.carry(await town.admin.createOrder());
+  await phone.goto(`${server.url}/app/incentives`);
   await expect(shown(phone, 'Bonus earned').last()).toBeVisible();
   await expect(rowOf(page, 'Incentives', 'First ride')).toContainText('1 of 1');
   expect(await balanceOf(rider)).toBe(104_00);

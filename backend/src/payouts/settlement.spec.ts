@@ -1,10 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '@partner/domain/rules/time';
 import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { adjust, balanceOf, FAILED, funded, payoutsOf, toNextWeek, UPI, WALLET } from '../../test/money.ts';
 import { useService } from '../../test/service.ts';
+import type { Tx } from '../database/database.ts';
+import { PayoutMethods } from './methods.service.ts';
+import { PayoutBook } from './payout-book.service.ts';
 import { payouts } from './payouts.table.ts';
-import { PARTNERS_PER_STEP } from './settlement.service.ts';
+import { PARTNERS_PER_STEP, Settlement } from './settlement.service.ts';
 
 const service = useService();
 const settle = () => service.run('settlement');
@@ -94,16 +98,34 @@ it('resumes a run that died between a payout and its debit, and pays everyone on
     expect([await amountsOf(partner), await balanceOf(partner)]).toEqual([[123_45], 0]);
 });
 
-it('racing withdrawals pays each rupee once and overdraws nobody', async () => {
-  const partners = await crowd(12, 500_00);
-  toNextWeek(service);
-  await Promise.all(partners.map(balanceOf));
-  const withdrawals = partners.map((partner) => partner.withdraw(300_00));
-  // Started once the first has answered, so that the others are in flight.
-  await Promise.race(withdrawals).then(settle);
-  await Promise.all(withdrawals);
-  for (const partner of partners) {
-    expect([[500_00], [200_00, 300_00]]).toContainEqual((await amountsOf(partner)).sort());
-    expect(await balanceOf(partner)).toBe(0);
-  }
+/** Starts `second` while the transaction of `first` is written and not yet committed. */
+async function overlap<T>(first: (tx: Tx) => Promise<unknown>, second: () => Promise<T>): Promise<T> {
+  const { started } = await service.database.transaction(async (tx) => {
+    await first(tx);
+    const started = second();
+    await sleep(500);
+    return { started };
+  });
+  return started;
+}
+
+it('leaves nothing to a withdrawal that arrives while it is paying', async () => {
+  const partner = await funded(service, 500_00);
+  const monday = toNextWeek(service);
+  expect(await balanceOf(partner)).toBe(500_00);
+  const { body } = await overlap(
+    (tx) => service.app.get(Settlement).settle(tx, [partner.id], monday, service.clock.now()),
+    () => partner.withdraw(300_00),
+  );
+  expect(body.causes).toEqual({ amount: 'above_balance' });
+  expect([await amountsOf(partner), await balanceOf(partner)]).toEqual([[500_00], 0]);
+});
+
+it('pays only the rest when it meets a withdrawal that is under way', async () => {
+  const partner = await funded(service, 500_00);
+  const day = toNextWeek(service);
+  const method = await service.app.get(PayoutMethods).get(service.db, partner.id, partner.methodId);
+  const when = { automatic: false, day, at: service.clock.now() };
+  await overlap((tx) => service.app.get(PayoutBook).open(tx, [{ method, amount: 300_00 }], when), settle);
+  expect([await amountsOf(partner), await balanceOf(partner)]).toEqual([[200_00, 300_00], 0]);
 });

@@ -94,7 +94,7 @@ export function PayoutsCard({
             {payout.code}
           </button>
           <div className="text-muted">
-            {payout.automatic ? 'Monday' : 'Withdrawal'}, {formatDateTime(payout.createdAt)}
+            {payout.automatic ? 'Settlement' : 'Withdrawal'}, {formatDateTime(payout.createdAt)}
           </div>
         </>
       ),

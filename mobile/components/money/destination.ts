@@ -9,9 +9,13 @@ export const KIND_ICONS: Record<MethodKind, IconName> = {
   wallet: 'wallet-outline',
 };
 
+/** An ID too long for one line may break before its handle, and not in mid-word. */
+const breakable = (upiId: string | null) =>
+  upiId && upiId.length > 20 ? upiId.replace('@', '\u200b@') : upiId;
+
 /** What a partner knows a destination by. */
 export const destinationName = ({ upiId, accountNumberMasked, walletPhone }: Destination): string =>
-  upiId ?? accountNumberMasked ?? (walletPhone ? formatPhone(walletPhone) : '');
+  breakable(upiId) ?? accountNumberMasked ?? (walletPhone ? formatPhone(walletPhone) : '');
 
 export const destinationDetail = ({ holderName, ifsc, walletProvider }: Destination, kind: string): string =>
   [kind, holderName, ifsc, walletProvider].filter(Boolean).join(' · ');

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BalanceSummary } from '@/components/money/BalanceSummary';
 import { RecentPayouts } from '@/components/money/RecentPayouts';
 import { Section } from '@/components/money/Section';
@@ -11,9 +12,9 @@ import { WeekEarnings } from '@/components/money/WeekEarnings';
 import { WeekPicker } from '@/components/money/WeekPicker';
 import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { SoftButton } from '@/components/ui/SoftButton';
 import { usePages } from '@/hooks/usePages';
 
 function PastWeek({ week }: { week: Day }) {
@@ -40,8 +41,10 @@ export function EarningsScreen() {
         <TabHeader
           title={t('common:tabs.Earnings')}
           right={
-            <IconButton
-              icon="help-circle-outline"
+            <SoftButton
+              kind="link"
+              style={styles.policy}
+
               label={t('policy.title')}
               onPress={() => navigate('HowPayWorks')}
             />
@@ -77,3 +80,5 @@ export function EarningsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ policy: { maxWidth: '45%', paddingHorizontal: 0 } });
