@@ -95,6 +95,7 @@ test('staff reject a document, the partner uploads again, and approval, suspensi
   await button(app, 'Submit for review').click();
   await expect(shown(app, 'Pending review')).toBeVisible();
 
+  await expect(identity).toContainText('Uploaded');
   await identity.getByRole('button', { name: 'Approve' }).click();
   await expect(documentRow(app, 'Identity proof')).toContainText('Approved');
   await decide('Approve');
@@ -194,8 +195,10 @@ for (const language of ['en', 'bn'] as const) {
     await expect(shown(app, causes.under_18)).toBeVisible();
 
     await field(app, account.details.dob).fill('12/04/1995');
-    await field(app, account.details.pincode).fill('732101');
     await app.getByRole('radio', { name: common.vehicle.bicycle, exact: true }).click();
+    await button(app, common.continue).click();
+    await expect(shown(app, `${account.details.pincode}: ${causes.outside_malda}`)).toBeInViewport();
+    await field(app, account.details.pincode).fill('732101');
     await button(app, common.continue).click();
     await expect(documentRow(app, account.documents.kind.licence)).toContainText(
       account.documents.state.notNeeded,

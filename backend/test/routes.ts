@@ -49,7 +49,7 @@ export const ROUTES: Record<string, [allowed: CallerName[], input?: Record<strin
   'POST /auth/passkey/verify': [ANYONE, { ...CREDENTIAL, response: { clientDataJSON: 'AAAA', authenticatorData: 'AAAA', signature: 'AAAA' } }],
   'POST /ops/auth/sign-in': [ANYONE, { username: 'admin', password: 'demo' }],
   'POST /deletion-requests': [ANYONE, { ...SIGN_IN, phone: '{phone}' }],
-  'GET /images/{chatImage}': [['partner', ...STAFF]],
+  'GET /images/{chatImage}': [['partner', ...STAFF], { thumbnail: 'true' }],
 
   'GET /partner': [PARTNER],
   'GET /partner/state': [PARTNER],

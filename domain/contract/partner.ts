@@ -64,6 +64,9 @@ declare module './events.ts' {
 
 export const uploadBody = z.object({ kind: z.enum(DOCUMENT_KINDS) });
 
+/** `GET /images/:id`. A thumbnail is a few kilobytes. */
+export const imageQuery = z.object({ thumbnail: z.stringbool().optional() });
+
 export const partnersQuery = pageQuery.extend({
   status: z.enum(PARTNER_STATUSES).optional(),
   search: optionalText(100),

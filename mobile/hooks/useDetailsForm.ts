@@ -3,10 +3,13 @@ import type { VehicleType } from '@partner/domain/rules/partners';
 import { formatBirthDate, formatVehicleNumber } from '@partner/domain/rules/registration';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { showFormError } from '@/components/ui/form-errors';
+import { hideToast, showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { DOCUMENTS_KEY } from './useDocuments';
+import { useWording } from './useWording';
 
 /** As typed. The server cleans each with the same rule that the form checks it by. */
 export interface DetailsValues {
@@ -16,6 +19,8 @@ export interface DetailsValues {
   vehicleNumber: string;
   pincode: string;
 }
+
+const FIELDS = ['name', 'dob', 'vehicleType', 'vehicleNumber', 'pincode'] as const;
 
 /** The query cache is stored on the phone for its partner alone, and erased with the account. */
 const DRAFT_KEY = ['registration-draft'];
@@ -29,6 +34,8 @@ const valuesOf = (partner: Partner): DetailsValues => ({
 });
 
 export function useDetailsForm(partner: Partner, onSaved?: () => void) {
+  const { t } = useTranslation('account');
+  const wording = useWording();
   const { api, session } = useServices();
   const queryClient = useQueryClient();
   const firstTime = partner.name === null;
@@ -43,7 +50,16 @@ export function useDetailsForm(partner: Partner, onSaved?: () => void) {
     });
   }, [firstTime, form, queryClient]);
 
-  const save: () => Promise<void> = form.handleSubmit(async (values) => {
+  /** The error under a field may lie below the fold or behind the keyboard, so the first is said at the top too. */
+  function sayFirstError(errors: FieldErrors<DetailsValues>) {
+    const name = FIELDS.find((field) => errors[field]);
+    if (name) showToast(`${t(`details.${name}`)}: ${wording.cause(errors[name]?.message)}`);
+  }
+
+  const whenValid = (work: (values: DetailsValues) => unknown) => form.handleSubmit(work, sayFirstError);
+
+  const save: () => Promise<unknown> = whenValid(async (values) => {
+    hideToast();
     try {
       const saved = await api.put<Partner>('/partner', values);
       form.reset(valuesOf(saved));
@@ -57,5 +73,5 @@ export function useDetailsForm(partner: Partner, onSaved?: () => void) {
     }
   });
 
-  return { form, save };
+  return { form, save, whenValid };
 }

@@ -108,6 +108,13 @@ describe('a photo', () => {
     expect([headers.get('content-type'), headers.get('cache-control')]).toEqual(['image/jpeg', 'no-store']);
   });
 
+  it('has a thumbnail for lists on a slow link', async () => {
+    const rider = await newcomer();
+    const { fileUrl } = (await upload(rider, 'selfie')).body;
+    const { body } = await imageOf(rider, { fileUrl: `${fileUrl}?thumbnail=true` });
+    expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 180, height: 180 });
+  });
+
   it('is refused with the cause when unfit, and the earlier one stays', async () => {
     const rider = await newcomer();
     const earlier = (await upload(rider, 'id_proof')).body;

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { Refusal } from '../common/refusal.ts';
 
 const MAX_PIXELS = 50_000_000;
+const THUMBNAIL_SIDE = 180;
 
 // Left alone, sharp would also parse SVG, TIFF and more. This holds for the whole process.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -11,6 +12,9 @@ sharp.unblock({
 });
 // No photo is processed twice, so the cache would only keep identity papers in memory.
 sharp.cache(false);
+
+export const thumbnailOf = (jpeg: Buffer): Promise<Buffer> =>
+  sharp(jpeg).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
 
 function refuseUnreadable(error: Error): never {
   if (error.message.includes('unsupported image format')) throw new Refusal('image_not_a_photo');

@@ -1,6 +1,9 @@
-import { Controller, Get, Header, StreamableFile } from '@nestjs/common';
+import { Controller, Get, Header, Query, StreamableFile } from '@nestjs/common';
+import { imageQuery } from '@partner/domain/contract/partner';
+import type { z } from 'zod';
 import { Caller, ForSignedIn, type PartnerCaller, type StaffCaller } from '../common/access.ts';
 import { IdParam } from '../common/validation.ts';
+import { thumbnailOf } from './clean-photo.ts';
 import { Images } from './images.service.ts';
 
 @Controller('images')
@@ -10,7 +13,8 @@ export class ImagesController {
   @Get(':id')
   @ForSignedIn()
   @Header('Cache-Control', 'no-store')
-  async read(@Caller() caller: PartnerCaller | StaffCaller, @IdParam() id: string): Promise<StreamableFile> {
-    return new StreamableFile(await this.images.read(caller, id), { type: 'image/jpeg' });
+  async read(@Caller() caller: PartnerCaller | StaffCaller, @IdParam() id: string, @Query({ schema: imageQuery }) { thumbnail }: z.output<typeof imageQuery>): Promise<StreamableFile> {
+    const jpeg = await this.images.read(caller, id);
+    return new StreamableFile(thumbnail ? await thumbnailOf(jpeg) : jpeg, { type: 'image/jpeg' });
   }
 }

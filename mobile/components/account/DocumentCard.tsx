@@ -38,16 +38,17 @@ const CHIPS = {
 export function DocumentCard({ document }: { document: PartnerDocument }) {
   const { t } = useTranslation(['account', 'common']);
   const wording = useWording();
-  const { kind, required, rejectReason } = document;
+  const { kind, required, fileUrl, rejectReason } = document;
   const approved = useAppState((state) => state.partner?.status === 'approved');
   const [open, setOpen] = useState(false);
   const { upload, progress } = useDocumentUpload(kind);
   useRecoveredPhoto(kind, upload.mutate);
 
-  const stored = useImageSource(document.fileUrl);
+  const thumbnail = useImageSource(fileUrl && `${fileUrl}?thumbnail=true`);
+  const fullSize = useImageSource(open ? fileUrl : null);
   // The phone's own copy saves downloading what it just sent. A refused one gives way to the earlier upload.
-  const ownCopy = upload.isPending || upload.data?.fileUrl === document.fileUrl;
-  const photo = ownCopy ? { uri: upload.variables } : stored;
+  const ownCopy = upload.isPending || upload.data?.fileUrl === fileUrl ? { uri: upload.variables } : null;
+  const photo = ownCopy ?? thumbnail;
   const state = required ? document.state : 'notNeeded';
   const name = t(`documents.kind.${kind}`);
 
@@ -98,7 +99,7 @@ export function DocumentCard({ document }: { document: PartnerDocument }) {
         >
           {approved && <Notice text={t('documents.backToReview')} />}
           {photo && (
-            <Image source={photo} cachePolicy="memory" contentFit="contain" accessibilityLabel={name} style={styles.preview} />
+            <Image source={ownCopy ?? fullSize} cachePolicy="memory" contentFit="contain" accessibilityLabel={name} style={styles.preview} />
           )}
         </PhotoSheet>
       )}

@@ -35,7 +35,7 @@ export const account: Translation<typeof english> = {
     dob: 'জন্মতারিখ',
     dobPlaceholder: 'দিন/মাস/সাল',
     pickDate: 'ক্যালেন্ডার খুলুন',
-    vehicle: 'আপনার গাড়ি',
+    vehicleType: 'আপনার গাড়ি',
     chooseVehicle: 'আপনার গাড়ি বেছে নিন।',
     vehicleNumber: 'গাড়ির নম্বর',
     pincode: 'বাড়ির পিন কোড',

@@ -31,7 +31,7 @@ export const account = {
     dob: 'Date of birth',
     dobPlaceholder: 'DD/MM/YYYY',
     pickDate: 'Open the calendar',
-    vehicle: 'Your vehicle',
+    vehicleType: 'Your vehicle',
     chooseVehicle: 'Choose your vehicle.',
     vehicleNumber: 'Vehicle number',
     pincode: 'Home PIN code',

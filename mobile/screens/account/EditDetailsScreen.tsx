@@ -1,11 +1,11 @@
 import { documentsToRecheck } from '@partner/domain/rules/documents';
 import { parseDate, parseName, parseVehicleNumber } from '@partner/domain/rules/registration';
 import type { Parsed } from '@partner/domain/rules/parsed';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailsFields } from '@/components/account/DetailsFields';
 import { PhoneCard } from '@/components/account/PhoneCard';
+import { LeaveGuard } from '@/components/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Header } from '@/components/ui/Header';
@@ -28,16 +28,14 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>) {
   const partner = usePartner();
   const [saved, setSaved] = useState(false);
   const [confirming, setConfirming] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const { form, save } = useDetailsForm(partner, () => setSaved(true));
+  const { form, save, whenValid } = useDetailsForm(partner, () => setSaved(true));
   const { isDirty, isSubmitting } = form.formState;
 
-  usePreventRemove(isDirty && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (saved && navigation.canGoBack()) navigation.goBack();
   }, [saved, navigation]);
 
-  const saveOrAsk = form.handleSubmit((values) =>
+  const saveOrAsk = whenValid((values) =>
     partner.status === 'approved' && documentsToRecheck(partner, cleaned(values)).length > 0 ? setConfirming(true) : save(),
   );
   const confirm = () => {
@@ -67,20 +65,7 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>) {
           }
         />
       )}
-      {leaving && (
-        <Dialog
-          icon="create"
-          tone="waiting"
-          title={t('details.discardTitle')}
-          onClose={() => setLeaving(null)}
-          action={
-            <>
-              <Button label={t('details.keepEditing')} onPress={() => setLeaving(null)} />
-              <Button kind="quiet" label={t('details.discard')} onPress={() => navigation.dispatch(leaving)} />
-            </>
-          }
-        />
-      )}
+      <LeaveGuard unsaved={isDirty && !saved} />
     </Screen>
   );
 }
