@@ -11,7 +11,7 @@ import { PostgresDatabase } from '../src/database/postgres.ts';
 const ROOT = join(import.meta.dirname, '../..');
 
 /** Creating a cluster takes seconds and loading one a fraction of that, so it is made once an install. */
-async function emptyCluster(): Promise<Blob> {
+export async function emptyCluster(): Promise<Blob> {
   const install = createHash('sha256').update(await readFile(join(ROOT, 'package-lock.json')));
   const file = join(ROOT, 'node_modules/.cache', `empty-cluster-${install.digest('hex').slice(0, 12)}.tar`);
   if (!existsSync(file)) {
