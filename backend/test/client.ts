@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 
 /** An outside program talking to the API. Works against any running service. */
 export class Client {
   token = '';
   /** Every body and event received, for checking what leaks. */
-  readonly heard = [];
-  private readonly sockets = [];
+  readonly heard: unknown[] = [];
+  private readonly sockets: Socket[] = [];
 
   constructor(readonly url: string) {}
 
@@ -24,7 +24,8 @@ export class Client {
     });
     const json = response.headers.get('content-type')?.includes('json');
     const answer = json ? await response.json() : Buffer.from(await response.arrayBuffer());
-    if (renew && answer.code === 'unauthorized' && (await this.renew())) return this.send(method, path, body, { key, renew: false });
+    if (renew && answer.code === 'unauthorized' && (await this.renew()))
+      return this.send(method, path, body, { key, renew: false });
     this.heard.push(answer);
     return { status: response.status, body: answer, headers: response.headers };
   }
@@ -32,7 +33,8 @@ export class Client {
   /** Gives the body, and throws for a refusal. */
   async ok(method, path, body?, options?) {
     const answer = await this.send(method, path, body, options);
-    if (answer.status >= 300) throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
+    if (answer.status >= 300)
+      throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
     return answer.body;
   }
 
@@ -46,18 +48,25 @@ export class Client {
 
   /** A socket whose `next(event)` gives that event's next unread payload. */
   async connect({ acknowledge = true } = {}) {
-    const socket = io(this.url, { transports: ['websocket'], auth: { token: this.token }, reconnection: false, forceNew: true });
+    const socket = io(this.url, {
+      transports: ['websocket'],
+      auth: { token: this.token },
+      reconnection: false,
+      forceNew: true,
+    });
     this.sockets.push(socket);
-    const unread = [];
+    const unread = new Map();
     socket.onAny((event, payload, reply) => {
       this.heard.push(payload);
-      unread.push({ event, payload });
+      unread.set(event, [...(unread.get(event) ?? []), payload]);
       if (acknowledge) reply?.();
     });
-    await new Promise((resolve, reject) => socket.once('connect', () => resolve(null)).once('connect_error', reject));
+    await new Promise((resolve, reject) =>
+      socket.once('connect', () => resolve(null)).once('connect_error', reject),
+    );
     const next = async (event) => {
-      while (!unread.some((item) => item.event === event)) await new Promise((resolve) => socket.once(event, resolve));
-      return unread.splice(unread.findIndex((item) => item.event === event), 1)[0].payload;
+      while (!unread.get(event)?.length) await new Promise((resolve) => socket.once(event, resolve));
+      return unread.get(event).shift();
     };
     return Object.assign(socket, { next });
   }

@@ -8,10 +8,14 @@ import { assignments, orders, type AssignmentRow, type OrderRow } from './orders
 
 const isWinner = sql`${assignments.outcome} is distinct from 'released'`;
 
-export const newestRideFirst = [desc(assignments.acceptedAt), desc(assignments.id)];
+const newestRideFirst = [desc(assignments.acceptedAt), desc(assignments.id)];
 
 export const selectRides = (db: Db, where: SQL | undefined) =>
-  db.select({ order: orders, assignment: assignments }).from(assignments).innerJoin(orders, eq(orders.id, assignments.orderId)).where(where);
+  db
+    .select({ order: orders, assignment: assignments })
+    .from(assignments)
+    .innerJoin(orders, eq(orders.id, assignments.orderId))
+    .where(where);
 
 /** Orders with whoever carries or carried each, and where that partner is. */
 export const selectOrders = (db: Db, where: SQL | undefined) =>
@@ -25,7 +29,8 @@ export const selectOrders = (db: Db, where: SQL | undefined) =>
 
 export type OrderWithPartner = Awaited<ReturnType<typeof selectOrders>>[number];
 
-const turnsOf = (partnerId: string, orderId: string) => and(eq(assignments.orderId, orderId), eq(assignments.partnerId, partnerId));
+const turnsOf = (partnerId: string, orderId: string) =>
+  and(eq(assignments.orderId, orderId), eq(assignments.partnerId, partnerId));
 
 export async function rideOf(db: Db, partnerId: string, orderId: string): Promise<Ride> {
   return found(await selectRides(db, turnsOf(partnerId, orderId)).orderBy(...newestRideFirst));
@@ -39,12 +44,22 @@ export async function lockOrder(tx: Tx, id: string): Promise<OrderRow> {
 // The assignment is read by a second statement: a join would keep its snapshot from before the wait for the lock.
 export async function lockRide(tx: Tx, partnerId: string, orderId: string): Promise<Ride> {
   const order = await lockOrder(tx, orderId);
-  const turns = await tx.select().from(assignments).where(turnsOf(partnerId, orderId)).orderBy(...newestRideFirst);
+  const turns = await tx
+    .select()
+    .from(assignments)
+    .where(turnsOf(partnerId, orderId))
+    .orderBy(...newestRideFirst);
   return { order, assignment: found(turns) };
 }
 
-export async function lockWithWinner(tx: Tx, id: string): Promise<{ order: OrderRow; assignment: AssignmentRow | null }> {
+export async function lockWithWinner(
+  tx: Tx,
+  id: string,
+): Promise<{ order: OrderRow; assignment: AssignmentRow | null }> {
   const order = await lockOrder(tx, id);
-  const [assignment = null] = await tx.select().from(assignments).where(and(eq(assignments.orderId, id), isWinner));
+  const [assignment = null] = await tx
+    .select()
+    .from(assignments)
+    .where(and(eq(assignments.orderId, id), isWinner));
   return { order, assignment };
 }
