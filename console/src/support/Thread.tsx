@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { api } from '@/lib/api';
 import { sentenceCase } from '@/lib/format';
 import { useLive } from '@/lib/live';
+import { OrderActions } from '@/orders/OrderActions';
+import { PhoneLink } from '@/orders/PhoneLink';
 import { ActionButton } from '@/ui/ActionButton';
 import { Ago } from '@/ui/Ago';
 import { Card } from '@/ui/Card';
@@ -13,20 +15,14 @@ import { Facts } from '@/ui/Facts';
 import { Notice } from '@/ui/Notice';
 import { Loaded } from '@/ui/States';
 import { Messages } from './Messages';
-import { OrderCard } from './OrderCard';
 import { ReplyForm } from './ReplyForm';
 
 function PartnerCard({ thread }: { thread: ThreadDetail }) {
-  const phone = (
-    <a className="link" href={`tel:${thread.phone}`}>
-      {formatPhone(thread.phone)}
-    </a>
-  );
   return (
     <Card title="Partner">
       <Facts
         facts={{
-          Phone: thread.phone ? phone : null,
+          Phone: thread.phone ? <PhoneLink phone={thread.phone} /> : null,
           Status: thread.closed ? 'Closed' : sentenceCase(thread.status),
           Reason: thread.statusReason,
           Wrote: thread.waitingSince && <Ago at={thread.waitingSince} />,
@@ -54,7 +50,7 @@ export function Thread({ partnerId }: { partnerId: string }) {
   return (
     <Loaded query={detail}>
       {(thread) => (
-        <div className="grid min-w-0 items-start gap-5 lg:grid-cols-[minmax(0,1fr)_20rem]">
+        <div className="grid min-w-0 items-start gap-5 lg:grid-cols-[minmax(0,1fr)_22rem]">
           <Card
             flush
             title={thread.name ?? (thread.phone ? formatPhone(thread.phone) : 'Erased account')}
@@ -78,9 +74,15 @@ export function Thread({ partnerId }: { partnerId: string }) {
           </Card>
           <div className="min-w-0 space-y-5">
             <PartnerCard thread={thread} />
-            {linkedOrderId && <OrderCard key={linkedOrderId} title="Linked order" orderId={linkedOrderId} />}
+            {linkedOrderId && (
+              <Card title="Linked order">
+                <OrderActions orderId={linkedOrderId} />
+              </Card>
+            )}
             {thread.activeOrderId && thread.activeOrderId !== linkedOrderId && (
-              <OrderCard key={thread.activeOrderId} title="Order in hand" orderId={thread.activeOrderId} />
+              <Card title="Order in hand">
+                <OrderActions orderId={thread.activeOrderId} />
+              </Card>
             )}
           </div>
         </div>

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SoftButton } from '@/components/ui/SoftButton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
-import { useDraftText } from '@/hooks/support/useDraftText';
+import { useDraft } from '@/hooks/support/useDraft';
 import { useRecoveredPhoto } from '@/hooks/usePhoto';
 import { useWording } from '@/hooks/useWording';
 import { colors, radius, sizes, space } from '@/theme';
@@ -20,13 +20,13 @@ import { LinkedOrderTag } from './OrderTag';
 
 const PHOTO_PURPOSE = 'chat';
 
-/** `orderId` is the order that the partner came from. It stays linked until they remove it. */
+/** `orderId` is the order that the partner came from. It stays linked; a picked one is for one message. */
 export function Composer({ orderId: cameFrom }: { orderId?: string }) {
   const { t } = useTranslation('support');
   const { messages } = useServices();
   const wording = useWording();
-  const [text, setText] = useDraftText();
-  const [imageUri, setImageUri] = useState<string | null>(null);
+  const [text, setText] = useDraft('text');
+  const [imageUri, setImageUri] = useDraft('photo');
   const [orderId, setOrderId] = useState(cameFrom ?? null);
   const [sheet, setSheet] = useState<'attach' | 'photo' | 'order' | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -35,15 +35,16 @@ export function Composer({ orderId: cameFrom }: { orderId?: string }) {
   useRecoveredPhoto(PHOTO_PURPOSE, setImageUri);
 
   async function send() {
-    const parsed = parseMessage(text, { hasPhoto: imageUri !== null });
+    const parsed = parseMessage(text, { hasPhoto: imageUri !== '' });
     if (!parsed.ok) return setProblem(wording.cause(parsed.cause));
     setProblem(null);
     setSaving(true);
     // Cleared first, so that what is typed next is not wiped when the save ends.
     setText('');
     try {
-      await messages.send({ body: parsed.value, orderId, imageUri });
-      setImageUri(null);
+      await messages.send({ body: parsed.value, orderId, imageUri: imageUri || null });
+      setImageUri('');
+      if (orderId !== cameFrom) setOrderId(null);
     } catch {
       setText(text);
       setProblem(t('chat.couldNotSave'));
@@ -54,12 +55,12 @@ export function Composer({ orderId: cameFrom }: { orderId?: string }) {
 
   return (
     <>
-      {(imageUri || orderId) && (
+      {Boolean(imageUri || orderId) && (
         <Row wrap>
-          {imageUri && (
+          {imageUri !== '' && (
             <Row style={styles.attachment}>
               <Image source={{ uri: imageUri }} accessibilityLabel={t('chat.photo')} style={styles.preview} />
-              <IconButton icon="close" label={t('chat.removePhoto')} onPress={() => setImageUri(null)} />
+              <IconButton icon="close" label={t('chat.removePhoto')} onPress={() => setImageUri('')} />
             </Row>
           )}
           {orderId && (

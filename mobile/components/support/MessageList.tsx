@@ -5,6 +5,7 @@ import { SoftButton } from '@/components/ui/SoftButton';
 import type { ChatLine } from '@/hooks/support/thread';
 import { QueuedBubble, SentBubble } from './Bubbles';
 
+const NEAR_END = 80;
 const FROM_THE_BOTTOM = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.5,
@@ -20,6 +21,7 @@ interface MessageListProps {
 export function MessageList({ lines, earlier }: MessageListProps) {
   const { t } = useTranslation('support');
   const list = useRef<FlashListRef<ChatLine>>(null);
+  const atEnd = useRef(true);
 
   // What the partner has just written comes into view, however far back they had scrolled.
   const last = lines.at(-1);
@@ -38,6 +40,11 @@ export function MessageList({ lines, earlier }: MessageListProps) {
         'sent' in item ? <SentBubble message={item.sent} /> : <QueuedBubble message={item.queued} />
       }
       maintainVisibleContentPosition={FROM_THE_BOTTOM}
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        atEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
+      }}
+      // The keyboard and the notices shorten the list, which would hide its newest message.
+      onLayout={() => atEnd.current && list.current?.scrollToEnd({ animated: false })}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         earlier && (

@@ -1,4 +1,5 @@
 import { formatPhone } from '@partner/domain/rules/phone';
+import { formatVehicleNumber } from '@partner/domain/rules/registration';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +35,7 @@ export function ProfileScreen() {
   const { tone, key } = STANDING[partner.status];
   const facts = [
     [t('profile.vehicle'), partner.vehicleType && t(`common:vehicle.${partner.vehicleType}`)],
-    [t('profile.vehicleNumber'), partner.vehicleNumber],
+    [t('profile.vehicleNumber'), partner.vehicleNumber && formatVehicleNumber(partner.vehicleNumber)],
     [t('profile.dob'), partner.dob && format.fullDate(partner.dob)],
     [t('profile.pincode'), partner.pincode],
     [t('profile.joined'), format.fullDate(partner.createdAt)],
