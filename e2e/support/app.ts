@@ -1,11 +1,14 @@
+import { createRequire } from 'node:module';
 import { expect, type Browser, type Page } from '@playwright/test';
 import type { Point } from '@partner/domain/rules/geo';
 import type { Language } from '@partner/domain/rules/partners';
 import type { Rider } from '../../backend/test/actors.ts';
-import { resources } from '../../mobile/locales/resources.ts';
+import type { resources } from '../../mobile/locales/resources.ts';
 
-/** The app's own strings, for a test that runs in both languages. */
-export const WORDS = resources;
+/** The app's own strings, for a test that runs in both languages. The app's package is CommonJS. */
+export const WORDS: typeof resources = createRequire(import.meta.url)(
+  '../../mobile/locales/resources.ts',
+).resources;
 
 export interface PhoneOptions {
   /** Starts signed in as this partner. */

@@ -7,7 +7,7 @@ const STAFF_PASSWORD = 'correct horse battery';
 let serial = 0;
 
 /** A mobile number that this worker has not used. */
-export const newPhone = (): string => `98321${String(++serial).padStart(5, '0')}`;
+export const unusedNumber = (): string => `98321${String(++serial).padStart(5, '0')}`;
 
 export const samplePhoto = (width = 640, height = 480): Promise<Buffer> =>
   sharp({ create: { width, height, channels: 3, background: '#7aa6c2' } })
@@ -24,7 +24,7 @@ export class Town {
   ) {}
 
   /** Signed in and no more. The browser's own sign-in with the same phone replaces this session. */
-  async newcomer(phone = newPhone()): Promise<Rider> {
+  async newcomer(phone = unusedNumber()): Promise<Rider> {
     const rider = await new Rider(this.url).signIn(phone);
     this.riders.push(rider);
     return rider;

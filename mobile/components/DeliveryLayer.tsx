@@ -6,7 +6,7 @@ import { useAppState } from '@/hooks/useAppState';
 import { useNotices } from '@/hooks/useNotices';
 import { OfferOverlay } from './offer/OfferOverlay';
 import { OutcomeDialog } from './order/OutcomeDialog';
-import { showToast } from './ui/toast';
+import { hideToast, showToast } from './ui/toast';
 
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -30,6 +30,12 @@ export function DeliveryLayer() {
   useEffect(() => {
     if (refusedStage) navigation.navigate('ActiveOrder', undefined, { pop: true });
   }, [navigation, refusedStage]);
+
+  // News of an order that has since ended would only mislead.
+  const endedId = outcome?.order.id;
+  useEffect(() => {
+    if (endedId) hideToast();
+  }, [endedId]);
 
   useNotices((notice) => {
     if (notice.kind === 'offer_closed') showToast(t(`offerClosed.${notice.reason}`));

@@ -24,16 +24,16 @@ export function DashboardHeader() {
       <Row style={styles.who}>
         <Icon name="location" size={28} color={colors.action} />
         <Fill>
-          <Text role="heading" variant="label" weight="bold">
+          <Text role="heading" variant="label" weight="bold" maxFontSizeMultiplier={1.1}>
             {whereabouts ?? t('district')}
           </Text>
-          <Text variant="small" muted>
+          <Text variant="small" muted maxFontSizeMultiplier={1.1}>
             {name}
           </Text>
         </Fill>
       </Row>
       <View role="status">
-        <StatusChip {...CONNECTION[connection]} label={t(`connection.${connection}`)} />
+        <StatusChip fixed {...CONNECTION[connection]} label={t(`connection.${connection}`)} />
       </View>
     </Row>
   );
@@ -41,5 +41,5 @@ export function DashboardHeader() {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.gutter, paddingTop: space.l, paddingBottom: space.xs },
-  who: { flexGrow: 1, flexBasis: 160, gap: space.s },
+  who: { flexGrow: 1, flexBasis: 140, gap: space.s },
 });

@@ -23,7 +23,7 @@ export function DutyCard({ onChange }: { onChange: (online: boolean) => void }) 
     <Card kind={online ? 'tint' : 'plain'}>
       <Row>
         <Fill>
-          <Text variant="title" color={online ? colors.headline : colors.text}>
+          <Text variant="title" maxFontSizeMultiplier={1.1} color={online ? colors.headline : colors.text}>
             {t(online ? 'online' : duty === 'lastDelivery' ? 'finishing' : 'offline')}
           </Text>
           <Text variant="small" muted>

@@ -14,6 +14,8 @@ import { MapCaption } from './MapCaption';
 import { MapMarker } from './MapMarker';
 import type { MapProps } from './scene';
 
+const ROOM_FOR_TRIP = 360;
+
 function gridPath(camera: Camera, { width, height }: Size): string {
   const side = gridMetres(camera) / camera.metresPerPixel;
   const origin = project({ lat: 25, lng: 88 }, camera);
@@ -30,9 +32,10 @@ export function SketchMap({ scene, following, onMoved, padding, size }: MapProps
   const { t } = useTranslation('delivery');
   const format = useFormat();
   const [byHand, setByHand] = useState<Camera | null>(null);
-  // With no streets to read, the whole trip says more than a close view of its next part.
-  const everything = [...scene.focus, ...scene.markers.map(({ point }) => point)];
-  const camera = (!following && byHand) || fit(everything, size, padding);
+  // With no streets to read, the trip that is still to come says more than a close view, if there is room.
+  const later =
+    size.height > ROOM_FOR_TRIP ? (scene.lines.find(({ kind }) => kind === 'later')?.points ?? []) : [];
+  const camera = (!following && byHand) || fit([...scene.focus, ...later], size, padding);
 
   const takeOver = () => {
     setByHand(camera);

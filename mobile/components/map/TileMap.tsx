@@ -36,6 +36,7 @@ export function TileMap({
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
+      initialRegion={{ ...coordinate(boundsOf(scene.focus)[0]), latitudeDelta: 0.05, longitudeDelta: 0.05 }}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -4,8 +4,8 @@ export interface Box extends Pixel, Size {}
 
 const LABEL_HEIGHT = 18;
 /** Generous for 12 px letters of either script, since text cannot be measured before it is drawn. */
-const LETTER_WIDTH = 7.5;
-const GAP = 10;
+const LETTER_WIDTH = 7;
+const GAP = 6;
 const MOST_LABELS = 9;
 
 const overlap = (a: Box, b: Box) =>

@@ -22,19 +22,18 @@ export function OfferStops({ offer }: { offer: Offer }) {
         <Row key={kind}>
           <StopBadge kind={kind} />
           <Fill>
-            <Text variant="small" muted>
-              {t(`offer.${kind}`)}
+            <Row wrap style={styles.line}>
+              <Text variant="small" muted maxFontSizeMultiplier={1.15}>
+                {t(`offer.${kind}`)}
+              </Text>
+              <Text variant="label" weight="bold" maxFontSizeMultiplier={1.15}>
+                {t(kind === 'pickup' ? 'offer.away' : 'offer.trip', { distance })}
+              </Text>
+            </Row>
+            <Text variant="title" maxFontSizeMultiplier={1.15}>
+              {format.area(area)}
             </Text>
-            <Text variant="title">{format.area(area)}</Text>
           </Fill>
-          <View style={styles.distance}>
-            <Text variant="button" weight="bold">
-              {distance}
-            </Text>
-            <Text variant="small" muted>
-              {t(kind === 'pickup' ? 'offer.away' : 'offer.trip')}
-            </Text>
-          </View>
         </Row>
       ))}
     </View>
@@ -44,5 +43,5 @@ export function OfferStops({ offer }: { offer: Offer }) {
 const styles = StyleSheet.create({
   stops: { gap: space.m, paddingTop: space.l, borderTopWidth: 1, borderTopColor: colors.hairline },
   link: { position: 'absolute', left: 17, top: 56, bottom: 40, width: 2, backgroundColor: colors.border },
-  distance: { alignItems: 'flex-end' },
+  line: { rowGap: 0, justifyContent: 'space-between' },
 });

@@ -22,16 +22,25 @@ import { StopSummary } from './StopSummary';
 import { TooFarSheet } from './TooFarSheet';
 import { useOrderSteps } from './useOrderSteps';
 
+/** `low` gives the room to the map, and `full` shows the whole order. */
+type Height = 'low' | 'usual' | 'full';
+
+const DRAGGED: Record<'up' | 'down', Record<Height, Height>> = {
+  up: { low: 'usual', usual: 'full', full: 'full' },
+  down: { low: 'low', usual: 'low', full: 'usual' },
+};
+
 export function OrderSheet({ delivery }: { delivery: Delivery }) {
   const { t } = useTranslation(['delivery', 'common']);
   const navigation = useNavigation();
   const { question, ask, take, close } = useOrderSteps();
   const connected = useAppState((state) => state.connection === 'connected');
   const inDemo = useAppState((state) => state.demo !== null);
-  const [detailed, setDetailed] = useState(false);
+  const [height, setHeight] = useState<Height>('usual');
   const [note, setNote] = useState('');
   const { order, next, status } = delivery;
   const stop = currentStop(delivery);
+  const [low, full] = [height === 'low', height === 'full'];
   const openSupport = () => navigation.navigate('SupportChat', { orderId: order.id });
 
   const reported = () => {
@@ -55,9 +64,13 @@ export function OrderSheet({ delivery }: { delivery: Delivery }) {
   return (
     <>
       <SheetPanel
-        top={<Stepper delivery={delivery} />}
+        top={!low && <Stepper delivery={delivery} />}
         action={action}
-        onDrag={(direction) => setDetailed(direction === 'up')}
+        onDrag={(direction) => setHeight(DRAGGED[direction][height])}
+        handle={{
+          label: t(low ? 'map.smaller' : 'map.larger'),
+          onPress: () => setHeight(low ? 'usual' : 'low'),
+        }}
       >
         <StepNotice delivery={delivery} />
         <StopSummary
@@ -67,10 +80,14 @@ export function OrderSheet({ delivery }: { delivery: Delivery }) {
             code: order.code,
           })}
         />
-        <DetailsToggle phone={stop.phone} open={detailed} onPress={() => setDetailed(!detailed)} />
-        {order.note && <Notice tone="neutral" icon="document-text-outline" text={order.note} />}
-        <StopActions stop={stop} onIssue={() => ask({ kind: 'issue' })} />
-        {detailed && <OrderDetails order={order} />}
+        <DetailsToggle
+          phone={stop.phone}
+          open={full}
+          onPress={() => setHeight(height === 'usual' ? 'full' : 'usual')}
+        />
+        {!low && order.note && <Notice tone="neutral" icon="document-text-outline" text={order.note} />}
+        {!low && <StopActions stop={stop} onIssue={() => ask({ kind: 'issue' })} />}
+        {full && <OrderDetails order={order} />}
       </SheetPanel>
 
       {question?.kind === 'code' && <CodeSheet stage={question.stage} onClose={close} />}

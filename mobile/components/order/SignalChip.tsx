@@ -19,6 +19,7 @@ export function SignalChip() {
   if (parts.length > 0) {
     return (
       <StatusChip
+        fixed
         tone="waiting"
         icon={noSignal ? 'cloud-offline' : 'time'}
         label={parts.join(' · ')}
@@ -27,7 +28,7 @@ export function SignalChip() {
     );
   }
   return weakGps ? (
-    <StatusChip tone="waiting" icon="locate" label={t('signal.weakGps')} style={styles.chip} />
+    <StatusChip fixed tone="waiting" icon="locate" label={t('signal.weakGps')} style={styles.chip} />
   ) : null;
 }
 

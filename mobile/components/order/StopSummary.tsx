@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Fill, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { colors } from '@/theme';
+import { colors, space } from '@/theme';
 import type { Stop } from './progress';
 import { useBearing } from './useBearing';
 
@@ -19,25 +19,23 @@ export function StopSummary({ stop, task }: { stop: Stop; task: string }) {
 
   return (
     <View>
-      <Row style={styles.top}>
-        <Fill>
-          <Text variant="small" muted>
-            {task}
-          </Text>
-          <Text role="heading" variant="title">
-            {stop.name ?? area}
-          </Text>
-        </Fill>
-        <View style={styles.bearing}>
+      <Text variant="small" muted>
+        {task}
+      </Text>
+      <Row wrap style={styles.line}>
+        <Text role="heading" variant="title" style={styles.name}>
+          {stop.name ?? area}
+        </Text>
+        <Row wrap style={styles.bearing}>
           {bearing && (
-            <Text variant="title" color={colors.action} maxFontSizeMultiplier={1.1}>
+            <Text variant="title" color={colors.action}>
               {format.distance(bearing.distanceM)}
             </Text>
           )}
-          <Text variant="small" muted maxFontSizeMultiplier={1.1} style={styles.direction}>
+          <Text variant="small" muted>
             {!bearing ? t('stop.noFix') : bearing.near ? t('stop.here') : t(`compass.${bearing.compass}`)}
           </Text>
-        </View>
+        </Row>
       </Row>
       <Text>{address}</Text>
     </View>
@@ -45,7 +43,7 @@ export function StopSummary({ stop, task }: { stop: Stop; task: string }) {
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
-  bearing: { alignItems: 'flex-end', maxWidth: '42%' },
-  direction: { textAlign: 'right' },
+  line: { rowGap: 0, justifyContent: 'space-between' },
+  name: { flexShrink: 1 },
+  bearing: { flexShrink: 1, alignItems: 'baseline', rowGap: 0, columnGap: space.xs },
 });

@@ -11,6 +11,9 @@ const KINDS = {
   demo: tones.moving,
 } as const;
 
+/** Not a faded copy, which cannot be read in sunlight. */
+const DISABLED = { fill: colors.border, text: colors.secondary };
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -22,14 +25,14 @@ interface ButtonProps {
 }
 
 export function Button({ label, onPress, kind = 'main', icon, busy, disabled, style }: ButtonProps) {
-  const { fill, text } = KINDS[kind];
+  const { fill, text } = disabled ? DISABLED : KINDS[kind];
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.pill, { backgroundColor: fill }, disabled && styles.disabled, style]}
+      style={[styles.pill, { backgroundColor: fill }, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={text} />
@@ -57,5 +60,4 @@ const styles = StyleSheet.create({
     gap: space.s,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.55 },
 });

@@ -8,15 +8,17 @@ interface StatusChipProps {
   label: string;
   tone: Tone;
   icon?: IconName;
+  /** Ignores large text, where the chip shares a line that cannot grow. */
+  fixed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StatusChip({ label, tone, icon, style }: StatusChipProps) {
+export function StatusChip({ label, tone, icon, fixed, style }: StatusChipProps) {
   const { fill, text } = tones[tone];
   return (
     <View style={[styles.status, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={15} color={text} />}
-      <Text variant="chip" color={text} style={styles.label}>
+      <Text variant="chip" maxFontSizeMultiplier={fixed ? 1 : undefined} color={text} style={styles.label}>
         {label}
       </Text>
     </View>

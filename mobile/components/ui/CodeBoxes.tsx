@@ -1,6 +1,6 @@
 import { latinDigits } from '@partner/domain/rules/digits';
-import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, space } from '@/theme';
 import { Text } from './Text';
 
@@ -16,8 +16,26 @@ interface CodeBoxesProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEdi
 }
 
 /** One invisible input lies over the boxes, so that paste and autofill work. */
-export function CodeBoxes({ length, label, value, onChange, invalid, fromSms, ...input }: CodeBoxesProps) {
+export function CodeBoxes({
+  length,
+  label,
+  value,
+  onChange,
+  invalid,
+  fromSms,
+  autoFocus,
+  onSubmitEditing,
+}: CodeBoxesProps) {
+  const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
+  // Android shows no keyboard for a field that is focused before its modal's window is.
+  const focusLate = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!focusLate) return;
+    const timer = setTimeout(() => input.current?.focus(), 200);
+    return () => clearTimeout(timer);
+  }, [focusLate]);
+
   const side = length === 4 ? 60 : 48;
   return (
     <View>
@@ -37,7 +55,9 @@ export function CodeBoxes({ length, label, value, onChange, invalid, fromSms, ..
         ))}
       </View>
       <TextInput
-        {...input}
+        ref={input}
+        autoFocus={autoFocus && !focusLate}
+        onSubmitEditing={onSubmitEditing}
         aria-label={label}
         aria-invalid={invalid}
         value={value}
@@ -68,5 +88,13 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.danger },
   current: { borderColor: colors.action },
   // iOS gives no touches to a view that is wholly transparent.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

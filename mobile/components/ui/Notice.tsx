@@ -26,7 +26,11 @@ interface NoticeProps {
 export function Notice({ tone = 'waiting', icon = ICONS[tone], title, text, action, children }: NoticeProps) {
   const { fill, text: color } = tones[tone];
   return (
-    <View role={tone === 'bad' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: fill }]}>
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: fill }]}
+    >
       <Row>
         <Icon name={icon} color={color} />
         <Fill>

@@ -51,5 +51,5 @@ export function Sheet({ title, text, badge, onClose, children, action }: SheetPr
 
 const styles = StyleSheet.create({
   close: { marginHorizontal: -space.m },
-  text: { marginTop: -space.s },
+  text: { marginTop: -space.xs, marginBottom: space.xs },
 });

@@ -1,22 +1,25 @@
 import { useState, type ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '@/theme';
+import { Tappable } from './Tappable';
 
-interface SheetPanelProps extends Pick<ViewProps, 'style' | 'onLayout'> {
+interface SheetPanelProps {
   /** Under the handle. It does not scroll, and dragging it moves the sheet. */
   top?: ReactNode;
   children?: ReactNode;
   /** Stays in view while the rest scrolls. */
   action?: ReactNode;
   onDrag?: (direction: 'up' | 'down') => void;
+  /** Makes the handle a button, for those who cannot drag. */
+  handle?: { label: string; onPress: () => void };
 }
 
 const DRAG_DISTANCE = 40;
 
 /** The white panel of every sheet, modal or not. */
-export function SheetPanel({ top, children, action, onDrag, style, onLayout }: SheetPanelProps) {
+export function SheetPanel({ top, children, action, onDrag, handle }: SheetPanelProps) {
   const { bottom } = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(0));
   const drag = Gesture.Pan()
@@ -31,8 +34,7 @@ export function SheetPanel({ top, children, action, onDrag, style, onLayout }: S
 
   return (
     <Animated.View
-      onLayout={onLayout}
-      style={[styles.panel, { paddingBottom: bottom + space.l, transform: [{ translateY: offset }] }, style]}
+      style={[styles.panel, { paddingBottom: bottom + space.l, transform: [{ translateY: offset }] }]}
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.top}>
@@ -40,6 +42,7 @@ export function SheetPanel({ top, children, action, onDrag, style, onLayout }: S
           {top}
         </View>
       </GestureDetector>
+      {handle && <Tappable aria-label={handle.label} onPress={handle.onPress} style={styles.handleTarget} />}
       {children ? (
         <ScrollView
           tabIndex={0}
@@ -71,8 +74,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
+  handleTarget: { position: 'absolute', top: -space.xl, alignSelf: 'center', width: 120 },
   hidden: { opacity: 0, marginVertical: space.xs },
   scroll: { flexGrow: 0, outlineWidth: 0, outlineStyle: 'solid' },
-  body: { paddingHorizontal: space.gutter, paddingTop: space.s, paddingBottom: space.xs, gap: space.m },
+  body: { paddingHorizontal: space.gutter, paddingTop: space.s, paddingBottom: space.s, gap: space.m },
   action: { paddingHorizontal: space.gutter, paddingTop: space.s, gap: space.s },
 });

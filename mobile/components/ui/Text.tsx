@@ -15,11 +15,12 @@ interface TextProps extends NativeTextProps {
 const OPTICAL_DROP = 0.08;
 
 export function Text({ variant = 'body', weight, color, muted, centered, style, ...rest }: TextProps) {
-  const type = typeStyle(variant, weight, rest.maxFontSizeMultiplier ?? undefined);
+  const maxScale = rest.maxFontSizeMultiplier ?? typeScale[variant].maxScale;
+  const type = typeStyle(variant, weight, maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={typeScale[variant].maxScale}
       {...rest}
+      maxFontSizeMultiplier={maxScale}
       style={[
         type,
         {

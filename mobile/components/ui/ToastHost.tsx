@@ -29,7 +29,7 @@ function Toast() {
   const { top } = useSafeAreaInsets();
   const shown = useToaster().toasts.find((toast) => toast.visible);
   if (!shown) return null;
-  const retry = toastRetry(shown.id);
+  const retry = toastRetry();
 
   // At the top, where it hides neither the main action nor lies under the keyboard.
   return (

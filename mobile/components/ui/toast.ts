@@ -1,18 +1,20 @@
 import { toast } from 'react-hot-toast/headless';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { i18n } from '@/locales/i18n';
 import { isWorthRetrying, wordError } from '@/locales/wording';
 
 /** One id, so that a new message replaces the last. */
 const ID = 'toast';
 
-const actions = new Map<string, () => void>();
+let retryOfShown: (() => void) | undefined;
 
-export const toastRetry = (id: string) => actions.get(id);
+export const toastRetry = () => retryOfShown;
 
 export function showToast(message: string, retry?: () => void): void {
-  if (retry) actions.set(ID, retry);
-  else actions.delete(ID);
+  retryOfShown = retry;
   toast(message, { id: ID, duration: retry ? 10_000 : 5000 });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Words a failed call. `retry` is offered only where trying again can help, as with no signal. */

@@ -7,10 +7,10 @@ export const delivery: Translation<typeof english> = {
     title: 'নতুন অর্ডার',
     secondsLeft_one: '{{count}} সেকেন্ড বাকি',
     secondsLeft_other: '{{count}} সেকেন্ড বাকি',
-    pickup: 'যেখান থেকে নেবেন',
+    pickup: 'যেখানে নেবেন',
     drop: 'যেখানে দেবেন',
-    away: 'দূরে',
-    trip: 'পথ',
+    away: '{{distance}} দূরে',
+    trip: '{{distance}} পথ',
     accept: 'অর্ডার নিন',
     reject: 'বাদ দিন',
     noPenalty: 'বাদ দিলে আপনার টাকা কমবে না',
@@ -33,6 +33,8 @@ export const delivery: Translation<typeof english> = {
   map: {
     sketch: 'পথের নকশা',
     scale: 'এক ঘর মানে {{distance}}',
+    larger: 'ম্যাপ বড় করুন',
+    smaller: 'ম্যাপ ছোট করুন',
     recentre: 'ম্যাপে নিজেকে দেখুন',
     following: 'ম্যাপ আপনার সঙ্গে চলছে',
   },
@@ -82,8 +84,8 @@ export const delivery: Translation<typeof english> = {
     call: { pickup: 'দোকানে ফোন করুন', drop: 'গ্রাহককে ফোন করুন' },
   },
   signal: {
-    saved_one: '{{count}}টি ধাপ সেভ আছে',
-    saved_other: '{{count}}টি ধাপ সেভ আছে',
+    saved_one: '{{count}}টি ধাপ সেভ',
+    saved_other: '{{count}}টি ধাপ সেভ',
     weakGps: 'GPS দুর্বল',
   },
   tooFar: {

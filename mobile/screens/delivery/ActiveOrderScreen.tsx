@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { MapFrame } from '@/components/order/MapFrame';
 import { OrderSheet } from '@/components/order/OrderSheet';
 import { currentStop } from '@/components/order/progress';
@@ -6,14 +7,16 @@ import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 
 export function ActiveOrderScreen() {
   const delivery = useAppState((state) => state.delivery);
-  // The map stays behind the summary until that is acknowledged.
-  const order = useAppState((state) => state.delivery?.order ?? state.outcome?.order);
-  useLeaveWhen(!order);
+  const summaryOpen = useAppState((state) => state.outcome !== null);
+  // The map stays as it was behind the summary.
+  const [last, setLast] = useState(delivery);
+  if (delivery && delivery !== last) setLast(delivery);
+  const mapped = delivery ?? (summaryOpen ? last : null);
+  useLeaveWhen(!mapped);
 
-  if (!order) return null;
-  const endedOn = order.timestamps.picked_up ? 'drop' : 'pickup';
+  if (!mapped) return null;
   return (
-    <MapFrame key={order.id} order={order} leg={delivery ? currentStop(delivery).kind : endedOn}>
+    <MapFrame key={mapped.order.id} order={mapped.order} leg={currentStop(mapped).kind}>
       {delivery && <OrderSheet delivery={delivery} />}
     </MapFrame>
   );
