@@ -4,7 +4,7 @@ import { button, openApp, openTab, shown, WORDS } from './support/app.ts';
 import { expect, openConsole, test } from './support/fixtures.ts';
 import { addPhoto, askForCode, chooseFile, documentRow, enterCode, field } from './support/joining.ts';
 import { expectLegible } from './support/legibility.ts';
-import { newPhone } from './support/town.ts';
+import { unusedNumber } from './support/town.ts';
 
 const DOCUMENTS = ['Identity proof', 'Driving licence', 'Selfie', 'Bank or UPI proof'];
 const DETAILS = {
@@ -19,7 +19,7 @@ test('acceptance check 1: a new number registers, and Documents lists 4 required
   browser,
   town,
 }) => {
-  const phone = newPhone();
+  const phone = unusedNumber();
   const app = await openApp(browser, town.url);
   await askForCode(app, `0${phone.slice(0, 5)}-${phone.slice(5)}`);
   await enterCode(app, '123456');
@@ -174,7 +174,7 @@ for (const language of ['en', 'bn'] as const) {
     await askForCode(app, '03512 252000', language);
     await expect(shown(app, causes.not_a_mobile)).toBeVisible();
     await expectLegible(app, 'sign in');
-    const phone = newPhone();
+    const phone = unusedNumber();
     await askForCode(app, phone, language);
     await enterCode(app, '654321', language);
     await expect(shown(app, WORDS[language].refusals.wrong_code)).toBeVisible();

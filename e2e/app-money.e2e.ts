@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { adjust, BANK, FAILED, PAID, payoutsOf, UPI } from '../backend/test/money.ts';
-import { formatFor } from '../mobile/locales/format.ts';
-import { button, openApp, openTab, shown } from './support/app.ts';
+import { formatFor, button, openApp, openTab, shown } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });

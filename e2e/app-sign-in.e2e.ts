@@ -2,21 +2,24 @@ import { execFileSync } from 'node:child_process';
 import { test as plainTest } from '@playwright/test';
 import { SECOND } from '@partner/domain/rules/time';
 import { startSmsGateway } from '../backend/test/sms-gateway.ts';
-import { button, newPhone as newHandset, openApp, openTab, shown, WORDS } from './support/app.ts';
+import { button, newPhone, openApp, openTab, shown, WORDS } from './support/app.ts';
 import { CLI, DemoServer } from './support/demo-server.ts';
 import { expect, openConsole, test } from './support/fixtures.ts';
 import { askForCode, enterCode, field } from './support/joining.ts';
 import { expectLegible } from './support/legibility.ts';
-import { newPhone } from './support/town.ts';
+import { unusedNumber } from './support/town.ts';
 
 const { common, refusals } = WORDS.en;
 
 plainTest("the real service refuses 123456, and takes a texted code or an admin's", async ({ browser }) => {
   const gateway = await startSmsGateway();
-  const server = await DemoServer.create({ serve: true, env: { SMS_URL: gateway.url, SMS_CODE_TEXT: 'Your code is {code}' } });
+  const server = await DemoServer.create({
+    serve: true,
+    env: { SMS_URL: gateway.url, SMS_CODE_TEXT: 'Your code is {code}' },
+  });
   try {
     await server.start();
-    const phone = newPhone();
+    const phone = unusedNumber();
     const app = await openApp(browser, server.url);
     await expect(field(app, 'Mobile number')).toBeEmpty();
     gateway.behaviour = 'failing';
@@ -29,7 +32,9 @@ plainTest("the real service refuses 123456, and takes a texted code or an admin'
     await expect(shown(app, 'Wrong code. 4 tries left.')).toBeVisible();
 
     await plainTest.step('the code is not wasted when its answer is lost', async () => {
-      await app.route('**/otp/verify', async (route) => void (await route.fetch(), await route.abort()), { times: 1 });
+      await app.route('**/otp/verify', async (route) => void (await route.fetch(), await route.abort()), {
+        times: 1,
+      });
       await enterCode(app, gateway.lastCode(phone));
       await button(app, 'Retry').click();
       await expect(field(app, 'Full name')).toBeVisible();
@@ -59,8 +64,11 @@ plainTest("the real service refuses 123456, and takes a texted code or an admin'
   }
 });
 
-test('a slow server shows progress for 10 s and then a retry toast, the number stays, and resending waits', async ({ browser, town }) => {
-  const app = await newHandset(browser);
+test('a slow server shows progress for 10 s and then a retry toast, the number stays, and resending waits', async ({
+  browser,
+  town,
+}) => {
+  const app = await newPhone(browser);
   await app.clock.install();
   await app.goto(`${town.url}/app/`);
   await field(app, 'Mobile number').fill('98320 12345');
@@ -81,7 +89,9 @@ test('a slow server shows progress for 10 s and then a retry toast, the number s
   await expect(field(app, 'Mobile number')).toHaveValue('98320 12345');
 
   // The demo sends no texts, so this stands in for a service that does.
-  await app.route('**/otp/request', (route) => route.fulfill({ json: { via: 'sms', resendInMs: 30 * SECOND } }));
+  await app.route('**/otp/request', (route) =>
+    route.fulfill({ json: { via: 'sms', resendInMs: 30 * SECOND } }),
+  );
   await button(app, 'Retry').click();
   await expect(app.getByText(/You can ask for a new code in/)).toBeVisible();
   await app.clock.fastForward(30 * SECOND);
@@ -90,13 +100,22 @@ test('a slow server shows progress for 10 s and then a retry toast, the number s
   await app.context().close();
 });
 
-test('a passkey is added after a code sign-in, signs the partner in, and is removed', async ({ browser, town }) => {
+test('a passkey is added after a code sign-in, signs the partner in, and is removed', async ({
+  browser,
+  town,
+}) => {
   const { phone } = await town.partner();
-  const app = await newHandset(browser, { cramped: true });
+  const app = await newPhone(browser, { cramped: true });
   const devTools = await app.context().newCDPSession(app);
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   const { support } = WORDS.en;
   const openSettings = async () => {

@@ -2,7 +2,7 @@ import { metresBetween, pickupOf } from '@partner/domain/rules/geo';
 import { DROP, north, PICKUP } from '../backend/test/actors.ts';
 import { card, expectReadable, field, fillIn, loseNextReply, press } from './support/desk.ts';
 import { expect, openConsole, test } from './support/fixtures.ts';
-import { newPhone } from './support/town.ts';
+import { unusedNumber } from './support/town.ts';
 
 const MARKUP = '<img src=x onerror="document.title=1">';
 
@@ -108,7 +108,7 @@ test('a typed order outlives mistakes, another page, an ended session and a lost
   page,
   town,
 }) => {
-  const phone = newPhone();
+  const phone = unusedNumber();
   const account = await town.staffAccount('operations');
   await openConsole(page, '/orders/new/', account);
   await fillIn(page, {
@@ -159,7 +159,7 @@ test('the board follows orders by status, finds one, and shows markup as text', 
   await rider.carry(carried, 'picked_up');
   const waiting = await town.admin.createOrder({
     sellerName: MARKUP,
-    customerPhone: newPhone(),
+    customerPhone: unusedNumber(),
     dropLat: 24.99,
     pickupLng: 88.12,
   });

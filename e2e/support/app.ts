@@ -3,12 +3,15 @@ import { expect, type Browser, type Page } from '@playwright/test';
 import type { Point } from '@partner/domain/rules/geo';
 import type { Language } from '@partner/domain/rules/partners';
 import type { Rider } from '../../backend/test/actors.ts';
+import type * as Format from '../../mobile/locales/format.ts';
 import type { resources } from '../../mobile/locales/resources.ts';
 
-/** The app's own strings, for a test that runs in both languages. The app's package is CommonJS. */
-export const WORDS: typeof resources = createRequire(import.meta.url)(
-  '../../mobile/locales/resources.ts',
-).resources;
+// The app's package is CommonJS, and these tests are modules.
+const require = createRequire(import.meta.url);
+
+/** The app's own strings and formats, for a test that runs in both languages. */
+export const WORDS: typeof resources = require('../../mobile/locales/resources.ts').resources;
+export const formatFor: typeof Format.formatFor = require('../../mobile/locales/format.ts').formatFor;
 
 export interface PhoneOptions {
   /** Starts signed in as this partner. */

@@ -1,5 +1,6 @@
 import { PLACES } from '@partner/domain/rules/malda/places';
 import { SERVICE_AREA } from '@partner/domain/rules/malda/service-area';
+import { mapboxTileTemplate } from '@partner/domain/rules/map-tiles';
 import type { Language } from '@partner/domain/rules/partners';
 import * as L from 'leaflet';
 import { colour, textElement } from './drawing';
@@ -29,14 +30,10 @@ export function addSketch(map: L.Map): void {
 }
 
 export const mapboxTiles = (token: string): L.TileLayer =>
-  L.tileLayer(
-    'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}?access_token={token}',
-    {
-      token: encodeURIComponent(token),
-      attribution:
-        '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> <a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a> <a href="https://apps.mapbox.com/feedback/">Improve this map</a>',
-    } as L.TileLayerOptions,
-  );
+  L.tileLayer(mapboxTileTemplate(token), {
+    attribution:
+      '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> <a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a> <a href="https://apps.mapbox.com/feedback/">Improve this map</a>',
+  });
 
 const crosses = (path: L.Point[], box: L.Bounds) =>
   path.some((to, index) => L.LineUtil.clipSegment(path[index - 1] ?? to, to, box));

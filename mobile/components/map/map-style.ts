@@ -16,6 +16,3 @@ export const MARKERS: Record<MarkerKind, { icon: IconName; height: number; ancho
   drop: { icon: 'home', height: 56, anchorY: 56 },
   partner: { icon: 'bicycle', height: 40, anchorY: 20 },
 };
-
-export const tileTemplate = (token: string): string =>
-  `https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}?access_token=${encodeURIComponent(token)}`;

@@ -41,7 +41,7 @@ export function OfferStops({ offer }: { offer: Offer }) {
 }
 
 const styles = StyleSheet.create({
-  stops: { gap: space.m, paddingTop: space.l, borderTopWidth: 1, borderTopColor: colors.hairline },
-  link: { position: 'absolute', left: 17, top: 56, bottom: 40, width: 2, backgroundColor: colors.border },
+  stops: { gap: space.m, paddingVertical: space.m, borderTopWidth: 1, borderTopColor: colors.hairline },
+  link: { position: 'absolute', left: 17, top: 52, bottom: 52, width: 2, backgroundColor: colors.border },
   line: { rowGap: 0, justifyContent: 'space-between' },
 });

@@ -64,6 +64,7 @@ export function OrderSheet({ delivery }: { delivery: Delivery }) {
   return (
     <>
       <SheetPanel
+        covered={question !== null}
         top={!low && <Stepper delivery={delivery} />}
         action={action}
         onDrag={(direction) => setHeight(DRAGGED[direction][height])}

@@ -12,6 +12,8 @@ interface SheetPanelProps {
   /** Stays in view while the rest scrolls. */
   action?: ReactNode;
   onDrag?: (direction: 'up' | 'down') => void;
+  /** Keeps its room but is not seen, so that it does not peek out from behind another sheet. */
+  covered?: boolean;
   /** Makes the handle a button, for those who cannot drag. */
   handle?: { label: string; onPress: () => void };
 }
@@ -19,7 +21,7 @@ interface SheetPanelProps {
 const DRAG_DISTANCE = 40;
 
 /** The white panel of every sheet, modal or not. */
-export function SheetPanel({ top, children, action, onDrag, handle }: SheetPanelProps) {
+export function SheetPanel({ top, children, action, onDrag, handle, covered }: SheetPanelProps) {
   const { bottom } = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(0));
   const drag = Gesture.Pan()
@@ -34,7 +36,11 @@ export function SheetPanel({ top, children, action, onDrag, handle }: SheetPanel
 
   return (
     <Animated.View
-      style={[styles.panel, { paddingBottom: bottom + space.l, transform: [{ translateY: offset }] }]}
+      style={[
+        styles.panel,
+        covered && styles.covered,
+        { paddingBottom: bottom + space.l, transform: [{ translateY: offset }] },
+      ]}
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.top}>
@@ -65,6 +71,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  covered: { opacity: 0 },
   top: { paddingHorizontal: space.gutter },
   handle: {
     alignSelf: 'center',
