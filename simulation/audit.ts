@@ -40,7 +40,7 @@ export async function disagreements(
 }
 
 function leftovers({ couriers }: Scene): string[] {
-  return couriers.flatMap(({ id, phone, crashes }) => {
+  return couriers.flatMap(({ id, phone, complaints }) => {
     const { session, queuedActions, queuedPings, delivery } = phone.state;
     const isDone = session.status === 'signed_in' && queuedActions + queuedPings === 0 && !delivery;
     const state = {
@@ -50,7 +50,7 @@ function leftovers({ couriers }: Scene): string[] {
       order: delivery?.order.code,
       refused: delivery?.refused,
     };
-    return isDone ? crashes : [...crashes, `partner ${id} is left with ${JSON.stringify(state)}`];
+    return isDone ? complaints : [...complaints, `partner ${id} is left with ${JSON.stringify(state)}`];
   });
 }
 
@@ -88,7 +88,8 @@ async function wrongSteps(scene: Scene): Promise<string[]> {
     recorded.add(`${id} ${kind}`);
   }
   for (const { id, promised, wrongCodes, shown } of scene.couriers) {
-    for (const step of promised) if (!recorded.has(step)) found.push(`step ${step} was saved and is missing`);
+    for (const step of promised.keys())
+      if (!recorded.has(step)) found.push(`step ${step} was saved and is missing`);
     for (const orderId of shown.keys()) {
       const [spent, typed] = [wrongTries.get(`${id} ${orderId}`) ?? 0, wrongCodes.get(orderId) ?? 0];
       if (spent > typed) found.push(`order ${orderId}: ${typed} wrong codes spent ${spent} tries`);

@@ -12,14 +12,14 @@ export type Codes = (orderId: string, stage: CodeStage) => string;
 
 /** A partner who works only from what the app shows, and remembers what it promised. */
 export class Courier {
-  /** Steps that the app said it had saved, as `orderId stage`. */
-  readonly promised = new Set<string>();
+  /** Steps that the app said it had saved, as `orderId stage`, each with the time its order was accepted. */
+  readonly promised = new Map<string, string | undefined>();
   readonly wrongCodes = new Map<string, number>();
   /** Each order as the app last showed it. */
   readonly shown = new Map<string, Order>();
   /** The true time of each ping that the app stored. */
   readonly pings = new Map<string, number>();
-  readonly crashes: string[] = [];
+  readonly complaints: string[] = [];
   mistakeRate = 0;
   private busyWith: unknown = null;
 
@@ -62,20 +62,24 @@ export class Courier {
     return this.dice.chance(this.mistakeRate);
   }
 
-  private step({ order }: Delivery, stage: Stage) {
+  private step({ order, refused }: Delivery, stage: Stage) {
     const { delivery } = this.phone.app;
+    const name = `${order.id} ${stage}`;
     if (order.locked) return;
+    // Tapping again would hide the loss from the audit.
+    if (!refused && this.promised.get(name) === order.timestamps.accepted) {
+      this.complaints.push(`step ${name} was saved and is asked for again`);
+    }
     this.tap(async () => {
       if (needsCode(stage)) {
         const right = this.codes(order.id, stage);
         // Someone who has misheard a code tends to go on doing so, which is how steps get locked.
-        const isWrong =
-          this.errs() || (this.phone.state.delivery?.refused && this.dice.chance(this.mistakeRate * 6));
+        const isWrong = this.errs() || (refused && this.dice.chance(this.mistakeRate * 6));
         if (isWrong) this.wrongCodes.set(order.id, (this.wrongCodes.get(order.id) ?? 0) + 1);
         const { status } = await delivery.submitCode(isWrong ? wrongCode(right) : right);
         if (isWrong || status === 'refused') return;
       } else if ((await delivery.arrive(this.errs() ? 'no_gps' : undefined)).status !== 'saved') return;
-      this.promised.add(`${order.id} ${stage}`);
+      this.promised.set(name, order.timestamps.accepted);
     });
   }
 
@@ -84,7 +88,7 @@ export class Courier {
     this.phone.takeOut();
     this.busyWith = app;
     void action()
-      .catch((error: unknown) => error instanceof ApiError || this.crashes.push(String(error)))
+      .catch((error: unknown) => error instanceof ApiError || this.complaints.push(String(error)))
       .then(() => this.busyWith === app && (this.busyWith = null));
   }
 }

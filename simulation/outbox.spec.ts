@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@partner/domain/rules/time';
 import { describe, expect, it } from 'vitest';
 import { DROP, north, PICKUP, wrongCode } from '../backend/test/actors.ts';
 import type { Phone } from './phone.ts';
+import { FAULTS } from './radio.ts';
 import { eventually, useWorld } from './use-world.ts';
 
 const town = useWorld();
@@ -12,11 +13,6 @@ async function rideThrough(phone: Phone, pickupCode: string, deliveryOtp: string
   await town.moveTo(phone, DROP);
   await phone.app.delivery.arrive();
   return phone.app.delivery.submitCode(deliveryOtp);
-}
-
-async function regainSignal(phone: Phone) {
-  phone.setSignal(true);
-  await town.settle();
 }
 
 const eventsOf = async (order: { id: string }, kind: string) =>
@@ -68,7 +64,7 @@ describe('steps', () => {
     });
     expect(phone.state.delivery?.saved).toEqual(['at_pickup', 'picked_up', 'at_drop', 'delivered']);
     await town.pass(5 * MINUTE, 10 * SECOND);
-    await regainSignal(phone);
+    await town.regainSignal(phone);
     expect(phone.state).toMatchObject({
       queuedActions: 0,
       outcome: { order: { timestamps: { delivered: tappedAt } } },
@@ -81,7 +77,7 @@ describe('steps', () => {
     phone.setSignal(false);
     await rideThrough(phone, wrongCode(order.pickupCode), order.deliveryOtp);
     phone.pocket();
-    await regainSignal(phone);
+    await town.regainSignal(phone);
     expect(phone.ringing.has('order')).toBe(true);
     expect(phone.state.delivery).toMatchObject({
       next: 'picked_up',
@@ -102,7 +98,7 @@ describe('steps', () => {
     const { phone, order } = await town.onOrder();
     phone.setSignal(false);
     await rideThrough(phone, wrongCode(order.pickupCode), order.deliveryOtp);
-    await regainSignal(phone);
+    await town.regainSignal(phone);
     await town.admin().act(order, 'confirm', { stage: 'picked_up' });
     await eventually(() => expect(phone.state.outcome?.order.status).toBe('delivered'));
     expect(phone.notices).toEqual([{ kind: 'order_changed', change: 'confirmed_by_office' }]);
@@ -144,6 +140,18 @@ describe('steps', () => {
     expect(phone.state.delivery).toMatchObject({ next: 'at_drop', saved: ['picked_up'], sending: false });
   });
 
+  it.each(FAULTS)('are confirmed once, with no second tap, after the fault "%s"', async (fault) => {
+    const { phone, order } = await town.onOrder();
+    phone.radio.loseSocket();
+    phone.radio.fault = (route) => (route.endsWith('/stage') ? fault : undefined);
+    await phone.app.delivery.arrive();
+    await town.settle();
+    phone.radio.fault = () => undefined;
+    await town.pass(20 * SECOND, 5 * SECOND);
+    expect(phone.state).toMatchObject({ queuedActions: 0, delivery: { order: { status: 'at_pickup' } } });
+    expect(await eventsOf(order, 'at_pickup')).toHaveLength(1);
+  });
+
   it('of a cancelled order are explained, kept as evidence, and hold up nothing', async () => {
     const { phone, order } = await town.onOrder();
     phone.setSignal(false);
@@ -151,7 +159,7 @@ describe('steps', () => {
     await phone.app.delivery.submitCode(order.pickupCode);
     await town.admin().act(order, 'cancel');
     phone.radio.fault = (route) => (route.endsWith(`${order.id}/stage`) ? 'unavailable' : undefined);
-    await regainSignal(phone);
+    await town.regainSignal(phone);
     expect(phone.state.outcome).toMatchObject({
       order: { status: 'cancelled' },
       lateSteps: ['at_pickup', 'picked_up'],
@@ -237,70 +245,5 @@ describe('an order that ends otherwise', () => {
     await phone.app.offers.accept();
     await phone.app.refresh();
     expect(phone.state).toMatchObject({ outcome: null, delivery: { order: { id: order.id } } });
-  });
-});
-
-describe('pings', () => {
-  const gaps = (pings: { at: number }[]) =>
-    new Set(pings.slice(1).map(({ at }, index) => at - pings[index]!.at));
-
-  it('queue for two minutes without signal: of 12 the third is invalid, 11 are stored and the queue empties', async () => {
-    const { phone, partner } = await town.onOrder();
-    const before = (await town.pingsOf(partner)).length;
-    phone.setSignal(false);
-    for (let ping = 1; ping <= 12; ping++)
-      await town.moveTo(phone, ping === 3 ? { lat: 125, lng: 88 } : PICKUP);
-    expect(phone.state.queuedPings).toBe(12);
-    await regainSignal(phone);
-    expect(phone.state.queuedPings).toBe(0);
-    expect(await town.pingsOf(partner)).toHaveLength(before + 11);
-    expect([...phone.storage.items.keys()].filter((key) => key.includes('pings'))).toEqual([]);
-  });
-
-  it('are thinned to one in 10 s on a phone that reports every second, and stop off duty', async () => {
-    const { phone, partner, order } = await town.onOrder();
-    phone.gps.forcedIntervalMs = SECOND;
-    await town.pass(MINUTE);
-    expect(gaps((await town.pingsOf(partner)).slice(3))).toEqual(new Set([10 * SECOND]));
-    await phone.app.duty.goOffline();
-    expect(phone.gps.intervalMs).toBe(10 * SECOND);
-    await town.admin().act(order, 'cancel');
-    await eventually(() => expect(phone.gps.intervalMs).toBeNull());
-    phone.setSignal(false);
-    phone.gps.deliver();
-    await town.settle();
-    expect(phone.state.queuedPings).toBe(0);
-  });
-
-  it.each([
-    [10 * MINUTE, 'running'],
-    [-10 * MINUTE, 'running'],
-    [10 * MINUTE, 'closed'],
-    [-10 * MINUTE, 'closed'],
-  ])('keep their true times when the clock is moved %i ms with the app %s', async (errorMs, app) => {
-    const { phone, partner } = await town.onOrder();
-    phone.setSignal(false);
-    await town.pass(30 * SECOND, 10 * SECOND);
-    if (app === 'closed') phone.kill();
-    phone.clockErrorMs = errorMs;
-    if (app === 'closed') await phone.launch();
-    await town.pass(30 * SECOND, 10 * SECOND);
-    await regainSignal(phone);
-    const times = new Set((await town.pingsOf(partner)).map(({ at }) => (town.now() - at) / SECOND));
-    expect([...times]).toEqual([60, 50, 40, 30, 20, 10, 0]);
-  });
-
-  it('outlast a Wi-Fi portal and a request that hangs while timers are frozen', async () => {
-    const { phone, partner } = await town.onOrder();
-    const before = (await town.pingsOf(partner)).length;
-    phone.pocket();
-    phone.radio.socketsBlocked = true;
-    phone.radio.loseSocket();
-    for (const fault of ['portal', 'hangs', undefined] as const) {
-      phone.radio.fault = () => fault;
-      await town.pass(20 * SECOND, 10 * SECOND);
-    }
-    expect(phone.state.queuedPings).toBe(0);
-    expect(await town.pingsOf(partner)).toHaveLength(before + 6);
   });
 });

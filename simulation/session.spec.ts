@@ -61,6 +61,21 @@ describe('a session', () => {
     expect(phone.secret).toBeNull();
   });
 
+  it('takes an empty "200 OK" from a proxy for no answer, on every kind of call', async () => {
+    const { phone, partner } = await town.onOrder();
+    const { api, session, duty, delivery } = phone.app;
+    const unreachable = (call: Promise<unknown>) =>
+      expect(call).rejects.toMatchObject({ code: 'unreachable' });
+    phone.radio.fault = () => 'empty';
+    await unreachable(api.get('/earnings'));
+    await unreachable(duty.goOffline());
+    await unreachable(delivery.handBack());
+    await unreachable(session.verifyCode(partner.phone, CODE));
+    phone.radio.fault = (route) => (route === 'POST /auth/refresh' ? 'empty' : 'stale_token');
+    await unreachable(api.get('/earnings'));
+    expect(phone.state.session).toEqual({ status: 'signed_in', partnerId: partner.id });
+  });
+
   it('gives a slow sign-in 10 s', async () => {
     const { phone } = await town.signedIn();
     phone.radio.fault = () => 'hangs';

@@ -72,6 +72,11 @@ export function useWorld() {
       return rowsOf<{ id: string; at: number }>(world.service.db, query);
     },
 
+    async regainSignal(phone: Phone) {
+      phone.setSignal(true);
+      await world.settle();
+    },
+
     async moveTo(phone: Phone, position: Point) {
       phone.gps.position = position;
       await world.pass(10_000, 5000);

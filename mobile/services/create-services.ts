@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { createAlerts } from './alerts/alerts';
 import { createLocalPushChannel } from './alerts/push-channel';
 import { createApi } from './api/api';
-import { ApiError } from './api/api-error';
+import { ApiError, receipt } from './api/api-error';
 import { createHttp } from './api/http';
 import type { Device } from './device';
 import { ignore } from './ignore';
@@ -109,7 +109,7 @@ export function createServices(device: Device): Services {
 
   async function adopt(tokens: Tokens) {
     await started;
-    await sessions.adopt(tokens);
+    await sessions.adopt(receipt(tokens));
   }
 
   return {

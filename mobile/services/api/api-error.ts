@@ -34,7 +34,7 @@ export const isRefusal = (error: unknown): error is ApiError =>
   ![401, 429].includes(error.status);
 
 /** An empty "200 OK" from a proxy is not the server's receipt, and must not take anything off a queue. */
-export function receipt<Answer extends object>(answer: Answer | undefined): Answer {
-  if (!answer) throw new ApiError('unreachable');
+export function receipt<Answer>(answer: Answer | undefined): Answer {
+  if (answer === undefined) throw new ApiError('unreachable');
   return answer;
 }

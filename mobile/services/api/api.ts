@@ -2,7 +2,7 @@ import { MINUTE } from '@partner/domain/rules/time';
 import type { Device } from '../device';
 import type { Access } from '../session/access';
 import type { Api } from '../types';
-import { ApiError, isRefusal } from './api-error';
+import { ApiError, isRefusal, receipt } from './api-error';
 import { TIME_OUT_MS, type Call, type Http } from './http';
 
 /** After this long, the same request again is a new wish and no longer a retry. */
@@ -33,20 +33,20 @@ export function createApi(device: Device, http: Http, access: Access | null): Ap
   }
 
   return {
-    get(path, query = {}) {
+    async get(path, query = {}) {
       const given = Object.entries(query).flatMap(([name, value]) =>
         value == null ? [] : [[name, String(value)]],
       );
       const search = given.length > 0 ? `?${new URLSearchParams(given)}` : '';
-      return authorised({ method: 'GET', path: path + search });
+      return receipt(await authorised({ method: 'GET', path: path + search }));
     },
     post: (path, body = {}, { anonymous, key } = {}) =>
       anonymous
         ? keyed({ method: 'POST', path, body, key, timeOutMs: TIME_OUT_MS.signIn }, http)
         : keyed({ method: 'POST', path, body, key }),
-    put: (path, body) => authorised({ method: 'PUT', path, body }),
+    put: async (path, body) => receipt(await authorised({ method: 'PUT', path, body })),
     delete: (path) => authorised({ method: 'DELETE', path }),
-    upload: (path, upload) => keyed({ method: 'POST', path, upload, key: upload.key }),
+    upload: async (path, upload) => receipt(await keyed({ method: 'POST', path, upload, key: upload.key })),
 
     async imageSource(url) {
       // Without signal there is no token to be had, and the picture may still be in the cache.

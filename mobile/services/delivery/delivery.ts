@@ -1,6 +1,7 @@
 import type { Order } from '@partner/domain/contract/orders';
 import { checkArrival, needsCode, STAGES, stopOf, type Stage } from '@partner/domain/rules/stages';
 import { SECOND } from '@partner/domain/rules/time';
+import { receipt } from '../api/api-error';
 import type { Scope } from '../scope';
 import type { CodeResult, Services } from '../types';
 import type { ActionSender } from './action-sender';
@@ -106,7 +107,7 @@ export function createDelivery(
       if (!order) return;
       // A queued pickup must reach the server first, which then refuses to take the order back.
       await sender.lane.run();
-      book.take(await api.post<Order>(`/orders/${order.id}/hand-back`, { reason }));
+      book.take(receipt(await api.post<Order>(`/orders/${order.id}/hand-back`, { reason })));
     },
 
     acknowledgeOutcome: () => book.set({ ...book.get(), outcome: null }),

@@ -9,8 +9,6 @@ const LONGEST_PAUSE_MS = 30 * SECOND;
 export const pauseAfter = (failures: number): number =>
   Math.min(LONGEST_PAUSE_MS, SECOND * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
 
-export type Lane = ReturnType<typeof createLane>;
-
 /** Runs `work` until it answers that nothing is left: one run at a time, and again later after a failure. */
 export function createLane(timers: Timers, work: () => Promise<'more' | 'done'>) {
   const retry = timers.alarm(() => {

@@ -1,6 +1,6 @@
 import type { Tokens } from '@partner/domain/contract/auth';
 import { MINUTE } from '@partner/domain/rules/time';
-import { ApiError } from '../api/api-error';
+import { ApiError, receipt } from '../api/api-error';
 import type { Call, Http } from '../api/http';
 import type { ServerClock } from '../time/server-clock';
 
@@ -36,7 +36,7 @@ export function createAccess(
   async function renew() {
     try {
       const body = { refreshToken: credentials.refreshToken };
-      const { token } = await http<Tokens>({ method: 'POST', path: '/auth/refresh', body });
+      const { token } = receipt(await http<Tokens>({ method: 'POST', path: '/auth/refresh', body }));
       held = { token, renewAt: clock.now() + RENEW_AFTER_MS };
       return token;
     } catch (error) {

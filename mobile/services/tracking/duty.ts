@@ -1,5 +1,4 @@
 import type { Partner } from '@partner/domain/contract/partner';
-import { receipt } from '../api/api-error';
 import type { LocationSource } from '../device';
 import { ignore } from '../ignore';
 import type { Scope } from '../scope';
@@ -33,7 +32,7 @@ export async function openDuty(
 
   async function setPresence(online: boolean) {
     try {
-      setPartner(receipt(await api.put<Partner>('/partner/presence', { online })));
+      setPartner(await api.put<Partner>('/partner/presence', { online }));
     } catch (error) {
       // With a lost reply the server has switched all the same.
       readState();
