@@ -42,6 +42,7 @@ test('acceptance check 11: from ₹500, ₹600 is blocked and ₹300 is requeste
     await field(page, 'Amount').fill(typed);
     await button(page, 'Confirm withdrawal').click();
     await expect(shown(page, cause)).toBeVisible();
+    await expect(shown(page, `Amount: ${cause}`)).toBeInViewport();
   }
   expect(await payoutsOf(rider)).toEqual([]);
 

@@ -5,13 +5,18 @@ import { indiaDay } from '@partner/domain/rules/time';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { showFormError } from '@/components/ui/form-errors';
+import { hideToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePayoutMethods } from './usePayoutMethods';
 import { usePayouts, useWithdrawal } from './usePayouts';
+import { useSayFirstError } from './useSayFirstError';
 import { useToday } from './useToday';
 
 export function useWithdrawForm(onRequested: (payout: Payout) => void) {
+  const { t } = useTranslation('money');
+  const sayFirstError = useSayFirstError({ amount: t('withdraw.amount') });
   const { api } = useServices();
   const summary = useQuery({
     queryKey: ['earnings', 'summary'],
@@ -32,11 +37,12 @@ export function useWithdrawForm(onRequested: (payout: Payout) => void) {
   // No retry on the toast: it could outlive this screen, and money moves only by the button that names it.
   const submit = form.handleSubmit(() => {
     if (!method || !amount.ok) return;
+    hideToast();
     withdrawal.mutate(
       { methodId: method.id, amount: amount.value },
       { onSuccess: onRequested, onError: (error) => showFormError(form, error) },
     );
-  });
+  }, sayFirstError);
 
   return {
     summary,

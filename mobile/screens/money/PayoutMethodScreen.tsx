@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { usePayoutMethodActions, usePayoutMethods } from '@/hooks/usePayoutMethods';
+import { useSayFirstError } from '@/hooks/useSayFirstError';
 import type { ScreenProps } from '@/navigation/types';
 
 const valuesOf = (method?: PayoutMethod): MethodValues => ({
@@ -27,6 +28,8 @@ const valuesOf = (method?: PayoutMethod): MethodValues => ({
   walletPhone: method?.walletPhone?.slice(-10) ?? '',
   walletProvider: method?.walletProvider ?? '',
 });
+
+const FIELDS = Object.keys(valuesOf()) as (keyof MethodValues)[];
 
 function bodyOf(kind: MethodKind, values: MethodValues): MethodBody {
   const { upiId, holderName, accountNumber, ifsc, walletPhone, walletProvider } = values;
@@ -44,6 +47,9 @@ function MethodForm({ method }: { method?: PayoutMethod }) {
   const { save } = usePayoutMethodActions();
   const [kind, setKind] = useState(method?.kind ?? 'upi');
   const form = useForm({ defaultValues: valuesOf(method) });
+  const sayFirstError = useSayFirstError(
+    Object.fromEntries(FIELDS.map((name) => [name, t(`methods.${name}`)])),
+  );
 
   // In an effect, so that the question about unsaved text is off by the time the screen closes.
   useEffect(() => {
@@ -62,7 +68,13 @@ function MethodForm({ method }: { method?: PayoutMethod }) {
   return (
     <Screen
       header={<Header title={t(method ? 'methods.editTitle' : 'methods.add')} />}
-      action={<Button label={t('common:save')} busy={save.isPending} onPress={form.handleSubmit(send)} />}
+      action={
+        <Button
+          label={t('common:save')}
+          busy={save.isPending}
+          onPress={form.handleSubmit(send, sayFirstError)}
+        />
+      }
     >
       {!method && (
         <Row wrap role="radiogroup" aria-label={t('methods.kind')}>
