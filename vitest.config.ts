@@ -1,7 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string, include: string[]) => ({ extends: true as const, test: { name, include } });
+const project = (name: string, include: string[], globalSetup?: string) => ({
+  extends: true as const,
+  test: { name, include, globalSetup },
+});
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
@@ -14,6 +17,9 @@ export default defineConfig({
       // Files named *.test.ts(x) under mobile/ need React Native and run in Jest.
       project('mobile', ['mobile/**/*.spec.ts']),
       project('simulation', ['simulation/**/*.spec.ts']),
+      // These two run the built command in processes of its own, and have npm scripts that build it first.
+      project('built-cli', ['backend/test/cli/*.cli.ts'], 'backend/test/cli/global-setup.ts'),
+      project('built-package', ['backend/test/cli/*.package.ts']),
     ],
   },
 });

@@ -2,11 +2,13 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import {
+  chmodSync,
   cpSync,
   existsSync,
   mkdirSync,
   readdirSync,
   readFileSync,
+  realpathSync,
   rmSync,
   statSync,
   writeFileSync,
@@ -14,7 +16,7 @@ import {
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-const USAGE = 'Usage: node scripts/prepare.js install | build [backend] [app] [console]';
+const USAGE = 'Usage: node scripts/prepare.js install | package | build [backend] [app] [console]';
 const STAMPS = 'dist/.stamps';
 const SHARED_SOURCES = ['package-lock.json', 'tsconfig.base.json', 'scripts/prepare.js', 'domain'];
 const NOT_A_SOURCE =
@@ -33,6 +35,7 @@ const PARTS = {
     outputs: ['dist/cli.js', 'dist/backend', 'dist/migrations', 'dist/docs'],
     build() {
       run('npx --no -- rolldown -c', 'backend');
+      chmodSync('dist/cli.js', 0o755);
       cpSync('backend/migrations', 'dist/migrations', { recursive: true });
       for (const file of [
         'swagger-ui.css',
@@ -135,9 +138,19 @@ function build(name) {
   writeFileSync(stamp, wanted);
 }
 
+/**
+ * npm runs its `prepare` hook when it packs, when another project installs this one from git, and after an
+ * install in the checkout itself. Only the first two need a build.
+ */
+function isPackaging() {
+  const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
+  return ['pack', 'publish'].includes(command) || realpathSync(project) !== process.cwd();
+}
+
 process.chdir(join(import.meta.dirname, '..'));
 const [command, ...names] = process.argv.slice(2);
-if (!['install', 'build'].includes(command) || !names.every((name) => Object.hasOwn(PARTS, name)))
+if (!['install', 'build', 'package'].includes(command) || !names.every((name) => Object.hasOwn(PARTS, name)))
   fail(USAGE);
+if (command === 'package' && !isPackaging()) process.exit();
 install();
-if (command === 'build') (names.length > 0 ? names : Object.keys(PARTS)).forEach(build);
+if (command !== 'install') (names.length > 0 ? names : Object.keys(PARTS)).forEach(build);

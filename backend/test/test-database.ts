@@ -34,12 +34,15 @@ export async function createPostgresDatabase(serverUrl: string): Promise<string>
   return new URL(name, serverUrl).href;
 }
 
-/** Fresh and migrated: in memory, or on the throwaway server that scripts/with-postgres.js starts. */
-export async function openTestDatabase(): Promise<Database> {
+/** With no tables: in memory, or on the throwaway server that scripts/with-postgres.js starts. */
+export async function openBlankDatabase(): Promise<Database> {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  const database = serverUrl
-    ? new PostgresDatabase(await createPostgresDatabase(serverUrl))
-    : await EmbeddedDatabase.start(async () => ({ loadDataDir: await emptyCluster() }));
+  if (serverUrl) return new PostgresDatabase(await createPostgresDatabase(serverUrl));
+  return EmbeddedDatabase.start(async () => ({ loadDataDir: await emptyCluster() }));
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  const database = await openBlankDatabase();
   await database.migrate();
   return database;
 }

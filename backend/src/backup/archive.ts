@@ -3,7 +3,7 @@ import { pipeline as connect, Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { Decrypter, Encrypter } from 'age-encryption';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 
 // An archive is lines of JSON, gzipped, then encrypted with age: `age -d FILE | gunzip` reads it too.
 

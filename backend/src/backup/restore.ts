@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { rowsOf, type Db } from '../database/database.ts';
 import { formatOf, migrate } from '../database/migrations.ts';
 import { holdPayoutsAfterRestore } from '../payouts/restore-hold.ts';

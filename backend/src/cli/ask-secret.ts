@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 import password from '@inquirer/password';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 
 /** From the keyboard or a pipe, never from an argument, which other users of the machine can read. */
 export async function askSecret(name: string, { twice }: { twice: boolean }): Promise<string> {

@@ -1,18 +1,31 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { rowsIn } from '../backup/archive.ts';
 import { backUp } from '../backup/back-up.ts';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import type { Database } from '../database/database.ts';
 import { syncPath } from '../database/durable-fs.ts';
 import { openEmbeddedFolder } from '../database/embedded-folder.ts';
+import { copyLiveFolder } from '../database/live-copy.ts';
 import { formatOf } from '../database/migrations.ts';
 import { askSecret } from './ask-secret.ts';
-import { askService } from './control.ts';
+import type { DataFolder } from './data-folder.ts';
 import { reportProgress } from './progress.ts';
 import { Storage } from './storage.ts';
 
 const MIN_PASSPHRASE = 12;
+
+async function copyBetweenCheckpoints(folder: DataFolder, target: string): Promise<void> {
+  rmSync(target, { recursive: true, force: true });
+  let release;
+  while (!(release = folder.lock('upkeep'))) await sleep(100);
+  try {
+    copyLiveFolder(folder.database, target);
+  } finally {
+    release();
+  }
+}
 
 /** The embedded database runs one statement at a time, so beside a running service a copy is read instead. */
 async function withSource<T>(storage: Storage, read: (database: Database) => Promise<T>): Promise<T> {
@@ -25,7 +38,7 @@ async function withSource<T>(storage: Storage, read: (database: Database) => Pro
   const target = join(folder.path, 'backup-copy');
   try {
     console.error('Copying the running database');
-    await askService(folder, { action: 'copy', target });
+    await copyBetweenCheckpoints(folder, target);
     return await readAndClose(await openEmbeddedFolder(target));
   } finally {
     rmSync(target, { recursive: true, force: true });

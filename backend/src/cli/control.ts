@@ -4,18 +4,16 @@ import { rmSync } from 'node:fs';
 import { createServer, request, type IncomingMessage, type Server } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { StaffRole } from '@partner/domain/rules/partners';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { rootCause } from '../database/outage.ts';
 import type { DataFolder } from './data-folder.ts';
 
+/** What the `staff` command may ask of the service that holds the embedded database. */
 export type StaffRequest =
   | { action: 'list' }
   | { action: 'add'; username: string; password: string; role: StaffRole }
   | { action: 'password'; username: string; password: string }
   | { action: 'disable'; username: string };
-
-/** What another command may ask of the service that holds the embedded database. */
-export type ControlRequest = StaffRequest | { action: 'copy'; target: string };
 
 /** A socket's path may be only about 100 bytes long, so the process moves into the folder. */
 function socketIn(folder: DataFolder): string {
@@ -29,11 +27,11 @@ function socketIn(folder: DataFolder): string {
 /** The socket file takes the process's umask, so only its owner can open it. */
 export async function serveControl(
   folder: DataFolder,
-  handle: (asked: ControlRequest) => Promise<string>,
+  handle: (asked: StaffRequest) => Promise<string>,
 ): Promise<Server> {
   const server = createServer(async (incoming, response) => {
     try {
-      response.end(JSON.stringify(await handle((await json(incoming)) as ControlRequest)));
+      response.end(JSON.stringify(await handle((await json(incoming)) as StaffRequest)));
     } catch (error) {
       response.writeHead(400).end(JSON.stringify(rootCause(error as Error).message));
     }
@@ -44,7 +42,7 @@ export async function serveControl(
   return server;
 }
 
-export async function askService(folder: DataFolder, asked: ControlRequest): Promise<string> {
+export async function askService(folder: DataFolder, asked: StaffRequest): Promise<string> {
   const call = request({ socketPath: socketIn(folder), method: 'POST', agent: false }).end(
     JSON.stringify(asked),
   );

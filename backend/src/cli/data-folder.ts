@@ -11,7 +11,7 @@ import {
 } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { syncPath } from '../database/durable-fs.ts';
 
 /** Where the key and the embedded database live. Everything in it is for its owner alone. */
@@ -26,17 +26,18 @@ export class DataFolder {
     this.keyFile = join(this.path, 'secret.key');
   }
 
-  create(): void {
+  private create(): void {
     mkdirSync(this.path, { recursive: true, mode: 0o700 });
   }
 
-  /** The system holds the lock until this process ends, however it ends. */
-  lock(name = 'database'): boolean {
+  /** Gives the function that lets go, or null if another process holds it. A process that dies lets go too. */
+  lock(name: 'database' | 'upkeep' | 'backup'): (() => void) | null {
     this.create();
     const descriptor = openSync(join(this.path, `${name}.lock`), 'a', 0o600);
-    const locked = tryLock(descriptor);
-    if (!locked) closeSync(descriptor);
-    return locked;
+    const release = () => closeSync(descriptor);
+    if (tryLock(descriptor)) return release;
+    release();
+    return null;
   }
 
   readKey(): Buffer | null {

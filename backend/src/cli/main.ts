@@ -2,7 +2,7 @@
 import { STAFF_ROLES, type StaffRole } from '@partner/domain/rules/partners';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import product from '../../../package.json' with { type: 'json' };
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { describeError } from '../server/log.ts';
 import { askSecret } from './ask-secret.ts';
 import type { StaffRequest } from './control.ts';

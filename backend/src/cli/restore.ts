@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readArchive, rowsIn } from '../backup/archive.ts';
 import { requireEmpty, restore } from '../backup/restore.ts';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { requireKnownFormat } from '../database/migrations.ts';
 import { askSecret } from './ask-secret.ts';
 import { reportProgress } from './progress.ts';

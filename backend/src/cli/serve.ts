@@ -3,7 +3,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import type { INestApplication } from '@nestjs/common';
 import { SECOND } from '@partner/domain/rules/time';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { Scheduler } from '../common/scheduler.ts';
 import type { Config } from '../config/config.ts';
 import { configFrom } from '../config/environment.ts';
@@ -52,12 +52,12 @@ function urlsOf(host: string, port: number): [string, ...string[]] {
 
 function tendEmbedded(app: INestApplication, folder: DataFolder) {
   const upkeep = new Upkeep(app.get(Database).db, folder.database);
-  app.get(Scheduler).every('database-upkeep', UPKEEP_EVERY_MS, () => upkeep.run());
-  return serveControl(folder, async (asked) => {
-    if (asked.action !== 'copy') return runStaffRequest(app, asked);
-    await upkeep.copyTo(asked.target);
-    return asked.target;
+  app.get(Scheduler).every('database-upkeep', UPKEEP_EVERY_MS, async () => {
+    // A backup holds this lock while it copies the folder.
+    const release = folder.lock('upkeep');
+    if (release) await upkeep.run().finally(release);
   });
+  return serveControl(folder, (asked) => runStaffRequest(app, asked));
 }
 
 async function serviceGreeting(app: INestApplication, url: string): Promise<string[]> {

@@ -1,6 +1,6 @@
 import type { INestApplication } from '@nestjs/common';
 import { StaffCommands } from '../accounts/staff-commands.service.ts';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import { Refusal } from '../common/refusal.ts';
 import { configFrom } from '../config/environment.ts';
 import { ServiceLog } from '../server/log.ts';
@@ -30,7 +30,7 @@ async function apply(commands: StaffCommands, asked: StaffRequest): Promise<stri
 
 export function runStaffRequest(app: INestApplication, asked: StaffRequest): Promise<string> {
   return apply(app.get(StaffCommands), asked).catch((error: unknown) => {
-    throw error instanceof Refusal ? new OperatorError(error.message) : error;
+    throw error instanceof Refusal ? new OperatorError(error.answer.message) : error;
   });
 }
 

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from '../config/operator-error.ts';
 import type { Config } from '../config/config.ts';
 import { readEnvironment, type Environment } from '../config/environment.ts';
 import { only, type Database, type Db } from '../database/database.ts';
@@ -34,7 +34,7 @@ export class Storage {
   /** Null while another process holds the embedded database. */
   async tryOpen(): Promise<Database | null> {
     const url = this.environment.DATABASE_URL;
-    if (!url) return this.folder.lock() ? openEmbeddedFolder(this.folder.database) : null;
+    if (!url) return this.folder.lock('database') ? openEmbeddedFolder(this.folder.database) : null;
     try {
       const database = new PostgresDatabase(url);
       await database.db.execute(sql`select 1`);

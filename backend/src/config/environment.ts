@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { OperatorError } from '../common/operator-error.ts';
+import { OperatorError } from './operator-error.ts';
 import type { Config } from './config.ts';
 
 const matching = (pattern: RegExp, wanted: string) =>

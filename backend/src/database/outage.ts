@@ -1,11 +1,15 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { errorCode } from './database.ts';
 
 /** The embedded engine has stopped and could not start again yet. */
 export class EngineStopped extends Error {}
 
+/** No connection to PostgreSQL could be had. */
+export class Unreachable extends Error {}
+
 /** SQLSTATEs for a lost connection, a full disk or memory, a shutdown, an I/O error and a read-only standby. */
 const OUTAGE_STATE = /^(08(?!P01)|53|57P|58|25006)/;
-const SYSTEM_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOSPC|EDQUOT)/;
+const SYSTEM_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 /** The errors of `pg` that carry no code. */
 const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client (has encountered|was closed))/;
@@ -22,8 +26,10 @@ export function isOutage(error: unknown): boolean {
   const code = errorCode(error) ?? '';
   return (
     cause instanceof EngineStopped ||
+    cause instanceof Unreachable ||
     OUTAGE_STATE.test(code) ||
-    SYSTEM_CODE.test(code) ||
+    // The SMS gateway and a phone that hangs up fail with these codes too.
+    (error instanceof DrizzleQueryError && SYSTEM_CODE.test(code)) ||
     DRIVER_MESSAGE.test(cause.message)
   );
 }

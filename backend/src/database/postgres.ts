@@ -1,8 +1,9 @@
 import { SECOND } from '@partner/domain/rules/time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { Database, type Db } from './database.ts';
+import { Database, errorCode, type Db, type Tx } from './database.ts';
 import { migrate } from './migrations.ts';
+import { rootCause, Unreachable } from './outage.ts';
 
 const QUERY_CONNECTIONS = 20;
 
@@ -49,6 +50,15 @@ export class PostgresDatabase extends Database {
     super();
     this.pool = createPool(url, QUERY_CONNECTIONS);
     this.db = drizzle(this.pool, { casing: 'snake_case' });
+  }
+
+  /** Drizzle wraps a query's errors, but not that of borrowing a connection for a transaction. */
+  override transaction<T>(work: (tx: Tx) => Promise<T>, triesLeft?: number): Promise<T> {
+    let began = false;
+    const noteStart = (tx: Tx) => ((began = true), work(tx));
+    return super.transaction(noteStart, triesLeft).catch((error: Error) => {
+      throw began ? error : new Unreachable(rootCause(error).message || errorCode(error));
+    });
   }
 
   /** Processes that start together take turns. */

@@ -1,84 +1,23 @@
-import { copyFile, mkdir, open, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
+import { open, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
-import { OperatorError } from '../common/operator-error.ts';
-import { errorCode, only, rowsOf, type Db } from './database.ts';
-
-const CONTROL_FILE = join('global', 'pg_control');
-const LOG_FOLDER = 'pg_wal';
-const SPARE_BYTES = 100e6;
-
-/** The engine deletes temporary files as it goes. */
-function unlessGone(error: unknown): void {
-  if (errorCode(error) !== 'ENOENT') throw error;
-}
+import { rowsOf, type Db } from './database.ts';
+import { unlessGone } from './durable-fs.ts';
 
 /** What a PostgreSQL server's background processes do, which the embedded engine lacks. */
 export class Upkeep {
-  private readonly turn = new Mutex();
-  private flushedAt = 0;
+  private flushedAt = Date.now();
 
   constructor(
     private readonly db: Db,
     private readonly folder: string,
   ) {}
 
-  run(): Promise<void> {
-    return this.turn.runExclusive(async () => {
-      await this.vacuum();
-      await this.flushTables();
-      await this.db.execute(sql`checkpoint`);
-    });
-  }
-
-  /**
-   * Copies the folder while it is being written. The log is copied last and no checkpoint happens
-   * meanwhile, so opening the copy replays it to one consistent moment, as after a power cut.
-   */
-  copyTo(target: string): Promise<void> {
-    return this.turn.runExclusive(async () => {
-      await rm(target, { recursive: true, force: true });
-      await this.requireRoomForCopy();
-      await mkdir(target, { mode: 0o700 });
-      await mkdir(join(target, 'global'));
-      await copyFile(join(this.folder, CONTROL_FILE), join(target, CONTROL_FILE));
-      await this.copyFolder('', target, [CONTROL_FILE, LOG_FOLDER]);
-      await this.copyFolder(LOG_FOLDER, target, []);
-      const controlIn = (folder: string) => readFile(join(folder, CONTROL_FILE));
-      if (!(await controlIn(target)).equals(await controlIn(this.folder))) {
-        throw new OperatorError('The database restarted while it was being copied. Try again.');
-      }
-    });
-  }
-
-  /** A backup must not be what fills the disk. */
-  private async requireRoomForCopy(): Promise<void> {
-    const { bytes } = only(
-      await rowsOf<{ bytes: number }>(
-        this.db,
-        sql`select (pg_database_size(current_database()) + (select sum(size) from pg_ls_waldir()))::float8 as bytes`,
-      ),
-    );
-    const { bavail, bsize } = await statfs(this.folder);
-    const wanted = bytes + SPARE_BYTES;
-    if (bavail * bsize > wanted) return;
-    throw new OperatorError(
-      `A backup of the running service needs ${Math.ceil(wanted / 1e6)} MB free beside its data.`,
-    );
-  }
-
-  private async copyFolder(path: string, target: string, except: string[]): Promise<void> {
-    await mkdir(join(target, path), { recursive: true });
-    const entries = await readdir(join(this.folder, path), { withFileTypes: true });
-    // By name, which is the order in which log segments are written.
-    for (const entry of entries.sort((a, b) => (a.name < b.name ? -1 : 1))) {
-      const child = join(path, entry.name);
-      if (except.includes(child)) continue;
-      if (entry.isDirectory()) await this.copyFolder(child, target, except);
-      else await copyFile(join(this.folder, child), join(target, child)).catch(unlessGone);
-    }
+  async run(): Promise<void> {
+    await this.vacuum();
+    await this.flushTables();
+    await this.db.execute(sql`checkpoint`);
   }
 
   /** Autovacuum's rule, one table at a time. */
@@ -108,7 +47,7 @@ export class Upkeep {
       await file.sync().finally(() => file.close());
     };
     const tables = join(this.folder, 'base');
-    for (const name of await readdir(tables, { recursive: true }))
-      await flush(join(tables, name)).catch(unlessGone);
+    const names = await readdir(tables, { recursive: true });
+    await Promise.all(names.map((name) => flush(join(tables, name)).catch(unlessGone)));
   }
 }
