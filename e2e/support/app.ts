@@ -2,7 +2,6 @@ import { createRequire } from 'node:module';
 import { expect, type Browser, type Page } from '@playwright/test';
 import type { Point } from '@partner/domain/rules/geo';
 import type { Language } from '@partner/domain/rules/partners';
-import type { Rider } from '../../backend/test/actors.ts';
 import type * as Format from '../../mobile/locales/format.ts';
 import type { resources } from '../../mobile/locales/resources.ts';
 
@@ -15,7 +14,7 @@ export const formatFor: typeof Format.formatFor = require('../../mobile/locales/
 
 export interface PhoneOptions {
   /** Starts signed in as this partner. */
-  rider?: Pick<Rider, 'id' | 'token' | 'refreshToken'>;
+  rider?: { id: string; token: string; refreshToken: string };
   language?: Language;
   /** Grants the location permission. Without it the browser refuses. */
   position?: Point;

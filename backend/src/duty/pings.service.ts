@@ -20,7 +20,7 @@ import { GroupCommit } from './group-commit.ts';
 import { storePings, type GoodPing, type Heartbeat, type HeartbeatResult } from './store-pings.ts';
 
 /** Small enough that a group never holds up an offer for long. */
-const GROUP_ROWS = 600;
+const GROUP_ROWS = 100;
 /** A fix this little ahead is clock noise and counts as taken now. */
 const FUTURE_SLACK_MS = 5 * SECOND;
 const OLDEST_MS = 365 * DAY;
@@ -79,12 +79,16 @@ export class Pings {
     const { orderId, version, online, replaced, hasOffer, missedOffer, mockedOn, lateOn } = result;
 
     // These come before the answer, so that after a crash the phone's retry brings them about.
-    if (mockedOn) await this.database.transaction((tx) => this.orders.flagMockedGps(tx, { orderId: mockedOn, partnerId: partner.id }));
-    for (const late of new Set(lateOn)) await this.database.transaction((tx) => this.endings.topUp(tx, partner.id, late));
-    if (missedOffer && !hasOffer && !replaced) await this.database.transaction((tx) => this.dispatcher.makeGoodMissed(tx, partner.id));
+    if (mockedOn)
+      await this.database.transaction((tx) =>
+        this.orders.flagMockedGps(tx, { orderId: mockedOn, partnerId: partner.id }),
+      );
+    for (const late of new Set(lateOn))
+      await this.database.transaction((tx) => this.endings.topUp(tx, partner.id, late));
+    if (missedOffer && !hasOffer && !replaced)
+      await this.database.transaction((tx) => this.dispatcher.makeGoodMissed(tx, partner.id));
 
-    const kept = result.kept ?? 0;
-    const stored = result.stored ?? 0;
+    const { kept, stored } = result;
     return {
       stored,
       duplicates: kept - stored,
