@@ -60,21 +60,18 @@ test('deletion says what blocks it, then closes the account and leaves nothing o
   const phone = await openApp(browser, town.url, { rider, path: 'support' });
   const stored = () => phone.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(stored).toContain('A private matter');
-  const openDeletion = async () => {
-    await openTab(phone, 'Profile');
-    await row(phone, words.settings.title).click();
-    await row(phone, words.deletion.title).click();
-  };
 
-  await openDeletion();
+  await openTab(phone, 'Profile');
+  await row(phone, words.settings.title).click();
+  await row(phone, words.deletion.title).click();
   await expect(shown(phone, '₹57 is still to be paid to you')).toBeVisible();
   await expect(shown(phone, /under ₹100, so it is paid on Monday/)).toBeVisible();
   await expect(button(phone, words.deletion.action)).toBeHidden();
-  await button(phone, words.deletion.openEarnings).click();
-  await expect(phone.getByRole('tab', { name: 'Earnings' })).toHaveAttribute('aria-selected', 'true');
+  await button(phone, words.deletion.openMethods).click();
+  await expect(shown(phone, 'Add a method to withdraw')).toBeVisible();
 
   await adjust(-57_00);
-  await openDeletion();
+  await button(phone, 'Back').click();
   await button(phone, words.deletion.action).click();
   await button(phone, words.deletion.confirm).click();
   await expect(phone).toHaveURL(/sign-in/);

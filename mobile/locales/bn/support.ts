@@ -3,7 +3,7 @@ import type { support as english } from '../en/support';
 import type { Translation } from '../translation';
 
 const ERASED =
-  '{{count}} দিন পরে আপনার নাম, নম্বর, কাগজপত্র, লোকেশন, চ্যাট আর টাকা পাওয়ার তথ্য মুছে ফেলা হবে। টাকার হিসেব আপনার নাম ছাড়া আমাদের খাতায় থাকবে।';
+  '{{count}} দিন পরে আপনার নাম, নম্বর, কাগজপত্র, লোকেশন, চ্যাট আর টাকা নেওয়ার মাধ্যমের তথ্য মুছে ফেলা হবে। টাকার হিসেব আপনার নাম ছাড়া আমাদের খাতায় থাকবে।';
 
 export const support: Translation<typeof english> = {
   chat: {
@@ -93,11 +93,12 @@ export const support: Translation<typeof english> = {
     balanceTitle: 'আপনার এখনও {{amount}} পাওনা আছে',
     balanceText: 'টাকা তুলে নিন, অথবা সোমবারের পেমেন্টের জন্য অপেক্ষা করুন।',
     smallBalanceText:
-      'এটি {{minimum}}-এর কম, তাই সোমবার পাঠানো হবে। টাকা পাওয়ার উপায় যোগ করা আছে কি না দেখে নিন।',
-    openEarnings: 'আয় দেখুন',
+      'এটি {{minimum}}-এর কম, তাই সোমবার পাঠানো হবে। টাকা নেওয়ার মাধ্যম যোগ করা আছে কি না দেখে নিন।',
+    withdraw: 'টাকা তুলুন',
+    openMethods: 'টাকা নেওয়ার মাধ্যম দেখুন',
     payoutTitle: 'আপনার টাকা পাঠানো হচ্ছে',
     payoutText: 'টাকা না পৌঁছনো পর্যন্ত অপেক্ষা করুন।',
-    askSupport: 'অফিসকে লিখুন',
+    openPayouts: 'পেমেন্ট দেখুন',
     action: 'আমার অ্যাকাউন্ট মুছুন',
     confirmTitle: 'অ্যাকাউন্ট মুছে ফেলবেন?',
     confirm: 'হ্যাঁ, মুছুন',

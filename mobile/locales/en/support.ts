@@ -89,10 +89,11 @@ export const support = {
     balanceText: 'Withdraw it, or wait for Monday’s payout.',
     smallBalanceText:
       'It is under {{minimum}}, so it is paid on Monday. Make sure that you have a payout method.',
-    openEarnings: 'Open Earnings',
+    withdraw: 'Withdraw',
+    openMethods: 'Open payout methods',
     payoutTitle: 'A payout is on its way',
     payoutText: 'Wait until it shows as paid.',
-    askSupport: 'Ask Support',
+    openPayouts: 'See payouts',
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirm: 'Yes, delete it',

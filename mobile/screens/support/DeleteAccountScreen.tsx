@@ -1,6 +1,7 @@
 import type { DeletionCheck } from '@partner/domain/contract/deletion';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionBlockers } from '@/components/support/DeletionBlockers';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +24,9 @@ export function DeleteAccountScreen() {
     meta: { persist: false },
     gcTime: 0,
   });
+  // The partner comes back here after dealing with what blocked it.
+  const { refetch } = check;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const deletion = useMutation({
     mutationFn: async () => {
       await api.post('/partner/deletion');
@@ -32,14 +36,14 @@ export function DeleteAccountScreen() {
     onError: (error) => {
       close();
       showError(error);
-      void check.refetch();
+      void refetch();
     },
   });
 
   return (
     <Screen
       header={<Header title={t('deletion.title')} />}
-      onRefresh={check.refetch}
+      onRefresh={refetch}
       action={
         check.data?.blockers.length === 0 && (
           <Button kind="danger" label={t('deletion.action')} onPress={() => setAsking(true)} />
