@@ -425,6 +425,7 @@ CREATE UNIQUE INDEX "one_withdrawal_a_day_and_settlement_a_week" ON "payouts" US
 CREATE INDEX "payouts_partner_id_created_at_number_index" ON "payouts" USING btree ("partner_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "payouts_status_created_at_number_index" ON "payouts" USING btree ("status","created_at","number");--> statement-breakpoint
 CREATE INDEX "payouts_batch_id_status_index" ON "payouts" USING btree ("batch_id","status");--> statement-breakpoint
+CREATE INDEX "payouts_created_at_number_index" ON "payouts" USING btree ("created_at","number");--> statement-breakpoint
 CREATE INDEX "audit_log_created_at_id_index" ON "audit_log" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_subject_id_index" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "support_messages_partner_id_sent_at_number_index" ON "support_messages" USING btree ("partner_id","sent_at","number");--> statement-breakpoint

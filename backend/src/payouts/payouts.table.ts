@@ -88,6 +88,7 @@ export const payouts = pgTable(
     index().on(table.partnerId, table.createdAt, table.number),
     index().on(table.status, table.createdAt, table.number),
     index().on(table.batchId, table.status),
+    index().on(table.createdAt, table.number),
   ],
 );
 
