@@ -165,7 +165,7 @@ test('check 10: two minutes without network queue about 12 pings, which upload i
   const order = await town.admin.createOrder();
   await partner.accept();
   await partner.loseSignal();
-  const uploaded: { id: string; lat: number; recordedAt: string }[] = [];
+  const uploaded: { id: string; lat: number }[] = [];
   page.on('requestfinished', (request) => {
     if (request.url().endsWith('/api/pings')) uploaded.push(...request.postDataJSON().pings);
   });
@@ -177,9 +177,11 @@ test('check 10: two minutes without network queue about 12 pings, which upload i
   }
   await partner.regainSignal();
 
-  await expect.poll(() => uploaded.length).toBeGreaterThanOrEqual(11);
-  const backlog = uploaded.slice(0, 14);
-  expect(uploaded.length).toBeLessThanOrEqual(15);
+  // A ping from before the first move may have been on its way when the signal went.
+  const whileMoving = () => uploaded.filter(({ lat }) => lat > north(PICKUP, -990).lat);
+  await expect.poll(() => whileMoving().length).toBeGreaterThanOrEqual(11);
+  const backlog = whileMoving();
+  expect(backlog.length).toBeLessThanOrEqual(15);
   expect(backlog.map(({ lat }) => lat)).toEqual(backlog.map(({ lat }) => lat).sort());
   expect(new Set(backlog.map(({ lat }) => lat)).size).toBeGreaterThanOrEqual(11);
   const ids = backlog.map(({ id }) => id);

@@ -81,7 +81,6 @@ test('with a token Mapbox tiles are drawn with their credit, and the sketch when
   );
   await drag(page, page.locator('.leaflet-container'), { x: 80, y: 0 });
   await partner.tap('Recentre the map');
-  await page.screenshot({ path: '/tmp/screens-scratch/tiles.png' });
 
   status = 401;
   await page.reload();

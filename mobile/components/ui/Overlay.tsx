@@ -19,7 +19,7 @@ export function Overlay({ label, children, place, onClose }: OverlayProps) {
   const { top } = useSafeAreaInsets();
   const content = (
     <GestureHandlerRootView style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View style={[styles.column, { justifyContent: place, paddingTop: top + space.l }]}>{children}</View>
       </KeyboardAvoidingView>
@@ -44,5 +44,6 @@ export function Overlay({ label, children, place, onClose }: OverlayProps) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  outside: { position: 'absolute', inset: 0, outlineWidth: 0, outlineStyle: 'solid' },
   column: { flex: 1, width: '100%', maxWidth: sizes.page, alignSelf: 'center', pointerEvents: 'box-none' },
 });
