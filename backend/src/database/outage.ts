@@ -13,6 +13,8 @@ const SYSTEM_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 /** The errors of `pg` that carry no code. */
 const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client (has encountered|was closed))/;
+/** PostgreSQL gives a spent quota or a file-size limit no code of its own. */
+const REFUSED_WRITE = /^could not (extend|write|create) /;
 
 /** The error beneath Drizzle's wrapper, whose own message lists the query's values. */
 export function rootCause(error: Error): Error {
@@ -30,6 +32,7 @@ export function isOutage(error: unknown): boolean {
     OUTAGE_STATE.test(code) ||
     // The SMS gateway and a phone that hangs up fail with these codes too.
     (error instanceof DrizzleQueryError && SYSTEM_CODE.test(code)) ||
+    REFUSED_WRITE.test(cause.message) ||
     DRIVER_MESSAGE.test(cause.message)
   );
 }

@@ -7,7 +7,7 @@ import { inject, onTestFinished } from 'vitest';
 import { createPostgresDatabase } from '../test-database.ts';
 
 export const ROOT = join(import.meta.dirname, '../../..');
-export const BUILT_COMMAND = join(ROOT, 'dist/cli.js');
+const BUILT_COMMAND = join(ROOT, 'dist/cli.js');
 
 /** Where a command keeps its data, and the settings it is started with. */
 export interface Target {

@@ -56,7 +56,11 @@ test('a disk that takes no more writes gives 503 and a clear log, and the servic
   limitFileSize('0');
   await vi.waitUntil(() => work.failures.size > 0, PATIENTLY);
   const watcher = new Client(service.url);
-  expect(await watcher.send('GET', '/ready')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  // Reads work until the engine fails to write its log.
+  await vi.waitUntil(
+    async () => (await watcher.send('GET', '/ready')).body.code === 'unavailable',
+    PATIENTLY,
+  );
   expect((await watcher.send('GET', '/health')).status).toBe(200);
   expect(service.printed.stderr).toMatch(/The database is unavailable: .*File too large/);
 
