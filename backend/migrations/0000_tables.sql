@@ -428,6 +428,7 @@ CREATE INDEX "payouts_batch_id_status_index" ON "payouts" USING btree ("batch_id
 CREATE INDEX "payouts_created_at_number_index" ON "payouts" USING btree ("created_at","number");--> statement-breakpoint
 CREATE INDEX "audit_log_created_at_id_index" ON "audit_log" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_subject_id_index" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "audit_log_username_action_created_at_id_index" ON "audit_log" USING btree ("username","action","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_messages_partner_id_sent_at_number_index" ON "support_messages" USING btree ("partner_id","sent_at","number");--> statement-breakpoint
 CREATE INDEX "support_threads_last_message_at_partner_id_index" ON "support_threads" USING btree ("last_message_at","partner_id");--> statement-breakpoint
 CREATE INDEX "waiting_threads" ON "support_threads" USING btree ("waiting_since","partner_id") WHERE waiting_since is not null;--> statement-breakpoint

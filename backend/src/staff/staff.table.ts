@@ -23,5 +23,9 @@ export const auditLog = pgTable(
     detail: jsonb().$type<Record<string, unknown>>().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.createdAt, table.id), index().on(table.subjectId)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.subjectId),
+    index().on(table.username, table.action, table.createdAt, table.id),
+  ],
 );
