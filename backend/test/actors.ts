@@ -83,7 +83,13 @@ export class Rider extends Client {
 
   /** A good fix taken `agoMs` ago by this machine's clock, which `sentAt` maps onto the server's. */
   fix(position = this.position, agoMs = 0, changes = {}) {
-    return { id: randomUUID(), ...position, accuracyM: 10, recordedAt: new Date(Date.now() - agoMs).toISOString(), ...changes };
+    return {
+      id: randomUUID(),
+      ...position,
+      accuracyM: 10,
+      recordedAt: new Date(Date.now() - agoMs).toISOString(),
+      ...changes,
+    };
   }
 
   upload(pings) {
@@ -110,7 +116,12 @@ export class Rider extends Client {
     const atPickup = stage === 'at_pickup' || stage === 'picked_up';
     const [lat, lng] = atPickup ? [order.pickupLat, order.pickupLng] : [order.dropLat, order.dropLng];
     const code = { picked_up: order.pickupCode, delivered: order.deliveryOtp }[stage];
-    return this.send('POST', `/orders/${order.id}/stage`, { stage, code, position: { lat, lng, accuracyM: 10 }, ...changes }, options);
+    return this.send(
+      'POST',
+      `/orders/${order.id}/stage`,
+      { stage, code, position: { lat, lng, accuracyM: 10 }, ...changes },
+      options,
+    );
   }
 
   /** Accepts the order from `Staff.createOrder` and takes it as far as `last`. */
@@ -127,7 +138,12 @@ export class Rider extends Client {
   }
 
   protected override async renew() {
-    const answer = await this.send('POST', '/auth/refresh', { refreshToken: this.refreshToken }, { renew: false });
+    const answer = await this.send(
+      'POST',
+      '/auth/refresh',
+      { refreshToken: this.refreshToken },
+      { renew: false },
+    );
     this.token = answer.body.token ?? this.token;
     return answer.status === 200;
   }

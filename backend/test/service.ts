@@ -9,8 +9,12 @@ export function useService(options?: Parameters<typeof startService>[0]): TestSe
   afterEach(async () => {
     service.disconnect();
     await service.db.execute(sql`update partners set online = false where online`);
-    await service.db.execute(sql`update offers set state = 'expired', closed_reason = 'withdrawn' where state = 'pending'`);
-    await service.db.execute(sql`update orders set status = 'cancelled', ended_at = created_at where status = 'offered'`);
+    await service.db.execute(
+      sql`update offers set state = 'expired', closed_reason = 'withdrawn' where state = 'pending'`,
+    );
+    await service.db.execute(
+      sql`update orders set status = 'cancelled', ended_at = created_at where status = 'offered'`,
+    );
   });
   afterAll(() => service.close());
   return new Proxy({} as TestService, { get: (_, name) => service[name] });

@@ -33,7 +33,9 @@ export const detailsBody = z
     dob: typed(parseDate),
     vehicleType: z.enum(VEHICLE_TYPES),
     vehicleNumber: z.string().max(100).nullish(),
-    pincode: z.union([z.string().max(100), z.number()]).transform(obey((pin: string | number) => parseHomePincode(String(pin)))),
+    pincode: z
+      .union([z.string().max(100), z.number()])
+      .transform(obey((pin: string | number) => parseHomePincode(String(pin)))),
   })
   .transform((details, context) => {
     const plate = parseVehicleNumber(details.vehicleNumber ?? '', details.vehicleType);
@@ -90,7 +92,10 @@ const version = text(100).optional();
 
 export const reviewBody = z
   .object({ state: z.enum(['approved', 'rejected']), rejectReason: optionalText(300), version })
-  .refine((body) => body.state === 'approved' || body.rejectReason, { path: ['rejectReason'], message: 'required' });
+  .refine((body) => body.state === 'approved' || body.rejectReason, {
+    path: ['rejectReason'],
+    message: 'required',
+  });
 export type ReviewBody = z.output<typeof reviewBody>;
 
 export const partnerStatusBody = z

@@ -39,7 +39,11 @@ export interface PlannedRound {
  * Orders choose in the order given, each its nearest free partners, and a partner gets one offer at most.
  * An order that finds nobody makes no round, so it stays due for whoever comes near.
  */
-export function planRounds(orders: readonly DueOrder[], partners: readonly FreePartner[], rounds: Rounds): PlannedRound[] {
+export function planRounds(
+  orders: readonly DueOrder[],
+  partners: readonly FreePartner[],
+  rounds: Rounds,
+): PlannedRound[] {
   const reach = degreesAround(OFFER_RADIUS_M);
   const free = new Map(partners.map((partner) => [partner.id, partner]));
   return orders.flatMap(({ id, pickup, round, barred }) => {

@@ -5,7 +5,12 @@ import { cancelledMetres, paidKm, payFor } from './pay.ts';
 
 const rates = { basePay: 2500, perKm: 800 };
 
-test.each([[0, 2500, '0.0'], [1, 2580, '0.1'], [4000, 5700, '4.0'], [4001, 5780, '4.1']])('%i m pays %i paise for %s km', (metres, paise, km) => {
+test.each([
+  [0, 2500, '0.0'],
+  [1, 2580, '0.1'],
+  [4000, 5700, '4.0'],
+  [4001, 5780, '4.1'],
+])('%i m pays %i paise for %s km', (metres, paise, km) => {
   expect([payFor(metres, rates), paidKm(metres)]).toEqual([paise, km]);
 });
 
@@ -28,7 +33,14 @@ test('a cancelled ride that reached the drop pays at least the trip', () => {
   expect(cancelledMetres({ travelledM: 5000, tripM: 4000, reachedDrop: true })).toBe(5000);
 });
 
-test.each([[5700, '₹57'], [5780, '₹57.80'], [5, '₹0.05'], [100_000, '₹1,000'], [12_345_650, '₹1,23,456.50'], [-123_456_700, '-₹12,34,567']])('%i paise shows as %s', (paise, text) => {
+test.each([
+  [5700, '₹57'],
+  [5780, '₹57.80'],
+  [5, '₹0.05'],
+  [100_000, '₹1,000'],
+  [12_345_650, '₹1,23,456.50'],
+  [-123_456_700, '-₹12,34,567'],
+])('%i paise shows as %s', (paise, text) => {
   expect(formatRupees(paise)).toBe(text);
 });
 
@@ -41,10 +53,27 @@ test('any amount shown is read back exactly', () => {
   );
 });
 
-test.each([['Rs. 1,200', 120_000], ['১২০০ টাকা', 120_000], ['१२००.५', 120_050], ['1 200', 120_000], ['500/-', 50_000], ['1,234,567', 123_456_700], ['19.99', 1999], ['.5', 50], ['100.500', 10_050]])('%s is %i paise', (text, value) => {
+test.each([
+  ['Rs. 1,200', 120_000],
+  ['১২০০ টাকা', 120_000],
+  ['१२००.५', 120_050],
+  ['1 200', 120_000],
+  ['500/-', 50_000],
+  ['1,234,567', 123_456_700],
+  ['19.99', 1999],
+  ['.5', 50],
+  ['100.500', 10_050],
+])('%s is %i paise', (text, value) => {
   expect(parseRupees(text)).toEqual({ ok: true, value });
 });
 
-test.each([['', 'required'], ['12,5', 'ambiguous_comma'], ['100.005', 'too_many_decimals'], ['1e3', 'not_a_number'], ['1.2.3', 'not_a_number'], ['9'.repeat(20), 'too_large']])('"%s" is refused as %s', (text, cause) => {
+test.each([
+  ['', 'required'],
+  ['12,5', 'ambiguous_comma'],
+  ['100.005', 'too_many_decimals'],
+  ['1e3', 'not_a_number'],
+  ['1.2.3', 'not_a_number'],
+  ['9'.repeat(20), 'too_large'],
+])('"%s" is refused as %s', (text, cause) => {
   expect(parseRupees(text)).toEqual({ ok: false, cause });
 });

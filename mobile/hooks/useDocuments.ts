@@ -36,7 +36,11 @@ export function useDocumentUpload(kind: DocumentKind) {
   const upload = useMutation({
     mutationKey: DOCUMENTS_KEY,
     mutationFn: (uri: string) =>
-      api.upload<PartnerDocument>('/documents', { fields: { kind }, file: { field: 'file', uri }, onProgress: setProgress }),
+      api.upload<PartnerDocument>('/documents', {
+        fields: { kind },
+        file: { field: 'file', uri },
+        onProgress: setProgress,
+      }),
     onMutate: () => setProgress(0),
     onSuccess: useShowDocument(),
   });

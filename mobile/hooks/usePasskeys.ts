@@ -13,7 +13,9 @@ import { useAppState } from './useAppState';
 
 /** A phone build must be tied to the domain. A browser allows passkeys on a name but never on an IP address. */
 const onPasskeyDomain = (): boolean =>
-  Platform.OS === 'web' ? !/^[\d.]+$|:/.test(location.hostname) : Boolean(Constants.expoConfig?.extra?.passkeyDomain);
+  Platform.OS === 'web'
+    ? !/^[\d.]+$|:/.test(location.hostname)
+    : Boolean(Constants.expoConfig?.extra?.passkeyDomain);
 
 export function usePasskeysAvailable(): boolean {
   return useAppState((state) => state.config?.passkeys === true) && onPasskeyDomain() && isSupported();
@@ -34,7 +36,11 @@ export function usePasskeySignIn() {
   const { api, session } = useServices();
   const signIn = useMutation({
     mutationFn: async () => {
-      const options = await api.post<Parameters<typeof get>[0]>('/auth/passkey/options', {}, { anonymous: true });
+      const options = await api.post<Parameters<typeof get>[0]>(
+        '/auth/passkey/options',
+        {},
+        { anonymous: true },
+      );
       const answer = answerOf(await get(options));
       await session.adopt(await api.post<Tokens>('/auth/passkey/verify', answer, { anonymous: true }));
     },
@@ -52,7 +58,9 @@ export function usePasskeys() {
   });
   const add = useMutation({
     mutationFn: async () => {
-      const answer = answerOf(await create(await api.post<Parameters<typeof create>[0]>('/passkeys/options')));
+      const answer = answerOf(
+        await create(await api.post<Parameters<typeof create>[0]>('/passkeys/options')),
+      );
       await api.post('/passkeys', { ...answer, deviceName: modelName || undefined });
     },
     onError: (error): void => showFailure(error, t('passkeys.notMade'), () => add.mutate()),

@@ -18,7 +18,16 @@ import { StaffController } from './staff.controller.ts';
 @Module({
   imports: [AuthModule, PartnersModule, StaffModule],
   controllers: [SignInController, PasskeysController, StaffSignInController, StaffController],
-  providers: [AppLinks, PasskeyChallenges, Passkeys, SignInCodes, SmsGateway, StaffCommands, StaffEditor, StaffSignIn],
+  providers: [
+    AppLinks,
+    PasskeyChallenges,
+    Passkeys,
+    SignInCodes,
+    SmsGateway,
+    StaffCommands,
+    StaffEditor,
+    StaffSignIn,
+  ],
   exports: [SignInCodes],
 })
 export class AccountsModule {}

@@ -16,7 +16,10 @@ export class AppLinks implements OnModuleInit {
     if (androidApp) {
       this.publish('assetlinks.json', [
         {
-          relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
+          relation: [
+            'delegate_permission/common.handle_all_urls',
+            'delegate_permission/common.get_login_creds',
+          ],
           target: {
             namespace: 'android_app',
             package_name: androidApp.package,
@@ -29,6 +32,8 @@ export class AppLinks implements OnModuleInit {
   }
 
   private publish(name: string, content: object): void {
-    this.host.httpAdapter.get(`/.well-known/${name}`, (_: Request, response: Response) => response.json(content));
+    this.host.httpAdapter.get(`/.well-known/${name}`, (_: Request, response: Response) =>
+      response.json(content),
+    );
   }
 }

@@ -118,11 +118,18 @@ export class Passkeys {
 
   async signIn(body: PasskeyVerifyBody): Promise<Tokens> {
     const expectations = this.expectations();
-    const [passkey] = await this.database.db.select().from(passkeys).where(eq(passkeys.credentialId, body.id));
+    const [passkey] = await this.database.db
+      .select()
+      .from(passkeys)
+      .where(eq(passkeys.credentialId, body.id));
     if (!passkey) refuse();
     const { verified, authenticationInfo } = await verifyAuthenticationResponse({
       response: { ...body, clientExtensionResults: {} },
-      credential: { id: body.id, publicKey: isoBase64URL.toBuffer(passkey.publicKey), counter: passkey.counter },
+      credential: {
+        id: body.id,
+        publicKey: isoBase64URL.toBuffer(passkey.publicKey),
+        counter: passkey.counter,
+      },
       ...expectations,
     }).catch(refuse);
     if (!verified) refuse();
@@ -146,11 +153,19 @@ export class Passkeys {
 
   /** The challenge passes here because the transaction that follows checks it and uses it up. */
   private expectations() {
-    return { expectedRPID: this.site.domain, expectedOrigin: this.site.origins, expectedChallenge: () => true };
+    return {
+      expectedRPID: this.site.domain,
+      expectedOrigin: this.site.origins,
+      expectedChallenge: () => true,
+    };
   }
 
   private ownedBy(db: Db, partnerId: string) {
-    return db.select().from(passkeys).where(eq(passkeys.partnerId, partnerId)).orderBy(asc(passkeys.createdAt));
+    return db
+      .select()
+      .from(passkeys)
+      .where(eq(passkeys.partnerId, partnerId))
+      .orderBy(asc(passkeys.createdAt));
   }
 
   private async withRoom(db: Db, partnerId: string) {

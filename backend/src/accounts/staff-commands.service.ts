@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { newStaffBody, staffChangesBody, type StaffChanges, type StaffMember } from '@partner/domain/contract/staff';
+import {
+  newStaffBody,
+  staffChangesBody,
+  type StaffChanges,
+  type StaffMember,
+} from '@partner/domain/contract/staff';
 import { found } from '../common/refusal.ts';
 import { validate } from '../common/validation.ts';
 import { StaffAccounts } from '../staff/staff-accounts.service.ts';
@@ -34,7 +39,9 @@ export class StaffCommands {
   }
 
   private async change(username: string, changes: StaffChanges): Promise<StaffMember> {
-    const { id } = found((await this.list()).filter((member) => member.username === username.trim().toLowerCase()));
+    const { id } = found(
+      (await this.list()).filter((member) => member.username === username.trim().toLowerCase()),
+    );
     return this.editor.change(SHELL, id, validate(staffChangesBody, changes));
   }
 }

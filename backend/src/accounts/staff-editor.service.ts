@@ -27,7 +27,11 @@ export class StaffEditor {
     private readonly sessions: Sessions,
   ) {}
 
-  async create(author: Author, { username, password, role }: NewStaff, attempt: Attempt = null): Promise<StaffMember> {
+  async create(
+    author: Author,
+    { username, password, role }: NewStaff,
+    attempt: Attempt = null,
+  ): Promise<StaffMember> {
     const account = { username, role, passwordHash: await hash(password), createdAt: this.clock.now() };
     const id = await this.idempotency.once(attempt, async (tx) => {
       const [created] = await tx.insert(staffAccounts).values(account).onConflictDoNothing().returning();
@@ -35,7 +39,9 @@ export class StaffEditor {
       await this.audit.record(tx, author, 'staff.create', created.id, { username, role });
       return created.id;
     });
-    return staffView(found(await this.database.db.select().from(staffAccounts).where(eq(staffAccounts.id, id))));
+    return staffView(
+      found(await this.database.db.select().from(staffAccounts).where(eq(staffAccounts.id, id))),
+    );
   }
 
   /** A new password or disabling signs the member out everywhere. A new role applies to their next request. */
@@ -43,9 +49,18 @@ export class StaffEditor {
     const passwordHash = password === undefined ? undefined : await hash(password);
     return this.database.transaction(async (tx) => {
       // Two admins who demote each other at once take turns here.
-      const admins = await tx.select().from(staffAccounts).where(isActiveAdmin).orderBy(staffAccounts.id).for('no key update');
+      const admins = await tx
+        .select()
+        .from(staffAccounts)
+        .where(isActiveAdmin)
+        .orderBy(staffAccounts.id)
+        .for('no key update');
       const account = found(
-        await tx.update(staffAccounts).set({ id, passwordHash, ...changes }).where(eq(staffAccounts.id, id)).returning(),
+        await tx
+          .update(staffAccounts)
+          .set({ id, passwordHash, ...changes })
+          .where(eq(staffAccounts.id, id))
+          .returning(),
       );
       if (admins.length > 0 && !(await this.accounts.hasAdmin(tx))) throw new Refusal('last_admin');
       if (passwordHash || changes.disabled) await this.sessions.end(tx, 'staffId', id);

@@ -30,10 +30,25 @@ function troublesOf(row: OrderWithPartner, now: Date): AttentionItem[] {
     locked: attemptsLeft(order) === 0 && order.updatedAt,
     partner_silent: isSilent(row, now) && position?.contactAt,
   };
-  const about = { orderId: order.id, orderCode: orderCode(order), partnerId: partner?.id ?? null, partnerName: partner?.name ?? null };
+  const about = {
+    orderId: order.id,
+    orderCode: orderCode(order),
+    partnerId: partner?.id ?? null,
+    partnerName: partner?.name ?? null,
+  };
   return (Object.keys(since) as (keyof typeof since)[]).flatMap((kind) => {
     const time = since[kind];
-    return time ? { ...about, kind, flagId: null, issue: null, note: null, proposedAmount: null, since: time.toISOString() } : [];
+    return time
+      ? {
+          ...about,
+          kind,
+          flagId: null,
+          issue: null,
+          note: null,
+          proposedAmount: null,
+          since: time.toISOString(),
+        }
+      : [];
   });
 }
 
@@ -53,9 +68,17 @@ export class Attention {
   async list(orderId?: string): Promise<AttentionItem[]> {
     const { db } = this.database;
     const ofOrder = orderId ? eq(orders.id, orderId) : undefined;
-    const unaccepted = and(eq(orders.status, 'offered'), lt(orders.queuedAt, this.clock.after(-UNACCEPTED_AFTER_MS)));
-    const stuck = and(inArray(orders.status, ACTIVE_STATUSES), or(gt(orders.wrongTries, 0), lt(positions.contactAt, this.clock.after(-SILENT_AFTER_MS))));
-    const troubled = await selectOrders(db, and(ofOrder, isNull(orders.endedAt), or(unaccepted, stuck))).orderBy(orders.createdAt).limit(SHOWN);
+    const unaccepted = and(
+      eq(orders.status, 'offered'),
+      lt(orders.queuedAt, this.clock.after(-UNACCEPTED_AFTER_MS)),
+    );
+    const stuck = and(
+      inArray(orders.status, ACTIVE_STATUSES),
+      or(gt(orders.wrongTries, 0), lt(positions.contactAt, this.clock.after(-SILENT_AFTER_MS))),
+    );
+    const troubled = await selectOrders(db, and(ofOrder, isNull(orders.endedAt), or(unaccepted, stuck)))
+      .orderBy(orders.createdAt)
+      .limit(SHOWN);
     const flagged = await db
       .select({ flag: orderFlags, number: orders.number, partnerName: partners.name })
       .from(orderFlags)
@@ -66,15 +89,30 @@ export class Attention {
       .limit(SHOWN);
     const flags = flagged.map(({ flag, number, partnerName }): AttentionItem => {
       const { id, raisedAt, resolvedAt: _open, ...facts } = flag;
-      return { ...facts, flagId: id, orderCode: orderCode({ number }), partnerName, since: raisedAt.toISOString() };
+      return {
+        ...facts,
+        flagId: id,
+        orderCode: orderCode({ number }),
+        partnerName,
+        since: raisedAt.toISOString(),
+      };
     });
     const now = this.clock.now();
-    return [...troubled.flatMap((row) => troublesOf(row, now)), ...flags].sort((a, b) => a.since.localeCompare(b.since));
+    return [...troubled.flatMap((row) => troublesOf(row, now)), ...flags].sort((a, b) =>
+      a.since.localeCompare(b.since),
+    );
   }
 
-  async resolve(attempt: Attempt, staff: StaffCaller, flagId: string, { reason, amount }: z.output<typeof resolveBody>): Promise<void> {
+  async resolve(
+    attempt: Attempt,
+    staff: StaffCaller,
+    flagId: string,
+    { reason, amount }: z.output<typeof resolveBody>,
+  ): Promise<void> {
     await this.idempotency.once(attempt, async (tx) => {
-      const { orderId, partnerId, kind } = found(await tx.select().from(orderFlags).where(eq(orderFlags.id, flagId)));
+      const { orderId, partnerId, kind } = found(
+        await tx.select().from(orderFlags).where(eq(orderFlags.id, flagId)),
+      );
       if (staff.role === 'support' && (amount || kind !== 'issue')) throw new Refusal('forbidden');
       const order = await lockOrder(tx, orderId);
       const resolved = await tx
@@ -84,7 +122,13 @@ export class Attention {
         .returning();
       // Two staff may answer one flag, and it must not be paid twice.
       if (resolved.length === 0) throw new Refusal('already_resolved');
-      if (amount) await this.adjustments.pay(tx, staff, { partnerId, amount, reason, order: { id: orderId, code: orderCode(order) } });
+      if (amount)
+        await this.adjustments.pay(tx, staff, {
+          partnerId,
+          amount,
+          reason,
+          order: { id: orderId, code: orderCode(order) },
+        });
       await this.records.log(tx, orderId, 'resolved', { staffName: staff.username }, { reason, amount });
       await this.audit.record(tx, staff, 'order.resolve', orderId, { kind, reason, amount });
       this.realtime.toStaff(tx, 'orders', 'attention');

@@ -1,5 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import type { DeskOffer, DeskOrder, DeskOrderDetail, deskOrdersQuery, LivePartner, OrderEvent, Seller, TrailPing } from '@partner/domain/contract/desk';
+import type {
+  DeskOffer,
+  DeskOrder,
+  DeskOrderDetail,
+  deskOrdersQuery,
+  LivePartner,
+  OrderEvent,
+  Seller,
+  TrailPing,
+} from '@partner/domain/contract/desk';
 import type { Page, PageQuery } from '@partner/domain/contract/fields';
 import { compact } from '@partner/domain/rules/digits';
 import { parseContactPhone } from '@partner/domain/rules/phone';
@@ -50,7 +59,10 @@ export class Board {
 
   async orders({ status, search, ...query }: OrdersQuery): Promise<Page<DeskOrder>> {
     const pager = new Pager(query, orders.createdAt, orders.number);
-    const rows = await selectOrders(this.database.db, and(withStatus(status), search ? matching(search) : undefined, pager.where))
+    const rows = await selectOrders(
+      this.database.db,
+      and(withStatus(status), search ? matching(search) : undefined, pager.where),
+    )
       .orderBy(...pager.orderBy)
       .limit(pager.limit);
     return pager.page(rows, ({ order }) => [order.createdAt, order.number], deskOrder);
@@ -89,7 +101,14 @@ export class Board {
       where f.fix_at is not null and (p.online or a.id is not null)`;
     type Row = [string, string | null, number, number, number, LivePartner['state']];
     const { live } = only(await rowsOf<{ live: Row[] | null }>(this.database.db, query));
-    return (live ?? []).map(([id, name, lat, lng, at, state]) => ({ id, name, lat, lng, recordedAt: new Date(at).toISOString(), state }));
+    return (live ?? []).map(([id, name, lat, lng, at, state]) => ({
+      id,
+      name,
+      lat,
+      lng,
+      recordedAt: new Date(at).toISOString(),
+      state,
+    }));
   }
 
   async sellers(search?: string | null): Promise<Seller[]> {

@@ -22,7 +22,11 @@ export class CustomerCodes {
   ) {}
 
   send(tx: Tx, order: OrderRow, origin: string): Promise<void> {
-    return this.events.emitSerial('customerCodeIssued', { tx, phone: order.customerPhone, ...this.facts(order, origin) });
+    return this.events.emitSerial('customerCodeIssued', {
+      tx,
+      phone: order.customerPhone,
+      ...this.facts(order, origin),
+    });
   }
 
   show(staff: StaffCaller, orderId: string, origin: string): Promise<CustomerCode> {
@@ -41,6 +45,10 @@ export class CustomerCodes {
   }
 
   private facts(order: OrderRow, origin: string) {
-    return { orderCode: orderCode(order), deliveryOtp: this.codes.code(order, 'delivered'), trackingUrl: this.codes.url(origin, order.id, 'track') };
+    return {
+      orderCode: orderCode(order),
+      deliveryOtp: this.codes.code(order, 'delivered'),
+      trackingUrl: this.codes.url(origin, order.id, 'track'),
+    };
   }
 }

@@ -26,5 +26,14 @@ export function deskPartner(row: OrderWithPartner, now: Date): DeskPartner | nul
   // An old order's page must not follow its partner around.
   const live = isActive(row.order.status) ? row.position : null;
   const contactAt = live?.contactAt.toISOString() ?? null;
-  return { id, name, phone, vehicleType, vehicleNumber, position: positionView(live), contactAt, silent: isSilent(row, now) };
+  return {
+    id,
+    name,
+    phone,
+    vehicleType,
+    vehicleNumber,
+    position: positionView(live),
+    contactAt,
+    silent: isSilent(row, now),
+  };
 }

@@ -1,5 +1,14 @@
 import { Body, Controller, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
-import { correctionBody, deskOrdersQuery, newOrderBody, quoteBody, resolveBody, sellersQuery, type NewOrder, type TripInput } from '@partner/domain/contract/desk';
+import {
+  correctionBody,
+  deskOrdersQuery,
+  newOrderBody,
+  quoteBody,
+  resolveBody,
+  sellersQuery,
+  type NewOrder,
+  type TripInput,
+} from '@partner/domain/contract/desk';
 import { pageQuery, type PageQuery } from '@partner/domain/contract/fields';
 import type { z } from 'zod';
 import { Caller, ForStaff, type StaffCaller } from '../common/access.ts';
@@ -27,7 +36,12 @@ export class DeskController {
 
   @Post('orders')
   @ForStaff('operations')
-  async create(@Idempotent() attempt: Attempt, @Caller() staff: StaffCaller, @Body({ schema: newOrderBody }) order: NewOrder, @LinkOrigin() origin: string) {
+  async create(
+    @Idempotent() attempt: Attempt,
+    @Caller() staff: StaffCaller,
+    @Body({ schema: newOrderBody }) order: NewOrder,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.entry.create(attempt, staff, order, origin), origin);
   }
 
@@ -45,7 +59,12 @@ export class DeskController {
 
   @Patch('orders/:id')
   @ForStaff('operations')
-  async correct(@Caller() staff: StaffCaller, @IdParam() id: string, @Body({ schema: correctionBody }) correction: z.output<typeof correctionBody>, @LinkOrigin() origin: string) {
+  async correct(
+    @Caller() staff: StaffCaller,
+    @IdParam() id: string,
+    @Body({ schema: correctionBody }) correction: z.output<typeof correctionBody>,
+    @LinkOrigin() origin: string,
+  ) {
     await this.entry.correct(staff, id, correction, origin);
     return this.board.order(id, origin);
   }
@@ -73,7 +92,12 @@ export class DeskController {
 
   @Post('attention/:id/resolve')
   @HttpCode(200)
-  async resolve(@Idempotent() attempt: Attempt, @Caller() staff: StaffCaller, @IdParam() id: string, @Body({ schema: resolveBody }) body: z.output<typeof resolveBody>) {
+  async resolve(
+    @Idempotent() attempt: Attempt,
+    @Caller() staff: StaffCaller,
+    @IdParam() id: string,
+    @Body({ schema: resolveBody }) body: z.output<typeof resolveBody>,
+  ) {
     await this.attention.resolve(attempt, staff, id, body);
     return {};
   }

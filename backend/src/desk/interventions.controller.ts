@@ -15,7 +15,11 @@ type Reason = z.output<typeof reasonBody>;
 
 const OnOrder = createParamDecorator((_: unknown, context): Call => {
   const request = requestOf(context);
-  return { attempt: attemptOf(request), staff: request.caller as StaffCaller, orderId: recordId(request.params.id) };
+  return {
+    attempt: attemptOf(request),
+    staff: request.caller as StaffCaller,
+    orderId: recordId(request.params.id),
+  };
 });
 
 /** Each action answers with the order as it then stands. */
@@ -30,39 +34,63 @@ export class InterventionsController {
 
   @Post('cancel')
   @HttpCode(200)
-  async cancel(@OnOrder() call: Call, @Body({ schema: reasonBody }) body: Reason, @LinkOrigin() origin: string) {
+  async cancel(
+    @OnOrder() call: Call,
+    @Body({ schema: reasonBody }) body: Reason,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.act.cancel({ ...call, ...body }), origin);
   }
 
   @Post('fail')
   @HttpCode(200)
-  async fail(@OnOrder() call: Call, @Body({ schema: reasonBody }) body: Reason, @LinkOrigin() origin: string) {
+  async fail(
+    @OnOrder() call: Call,
+    @Body({ schema: reasonBody }) body: Reason,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.act.fail({ ...call, ...body }), origin);
   }
 
   @Post('reoffer')
   @HttpCode(200)
-  async reoffer(@OnOrder() call: Call, @Body({ schema: reasonBody }) body: Reason, @LinkOrigin() origin: string) {
+  async reoffer(
+    @OnOrder() call: Call,
+    @Body({ schema: reasonBody }) body: Reason,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.act.reoffer({ ...call, ...body }), origin);
   }
 
   @Post('release')
   @HttpCode(200)
-  async release(@OnOrder() call: Call, @Body({ schema: releaseBody }) body: z.output<typeof releaseBody>, @LinkOrigin() origin: string) {
+  async release(
+    @OnOrder() call: Call,
+    @Body({ schema: releaseBody }) body: z.output<typeof releaseBody>,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.act.release({ ...call, ...body }, body.force ?? false), origin);
   }
 
   @Post('unlock')
   @HttpCode(200)
   @ForStaff('operations', 'support')
-  async unlock(@OnOrder() call: Call, @Body({ schema: reasonBody }) body: Reason, @LinkOrigin() origin: string) {
+  async unlock(
+    @OnOrder() call: Call,
+    @Body({ schema: reasonBody }) body: Reason,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.act.unlock({ ...call, ...body }, origin), origin);
   }
 
   @Post('confirm')
   @HttpCode(200)
   @ForStaff('operations', 'support')
-  async confirm(@OnOrder() call: Call, @Body({ schema: confirmBody }) body: z.output<typeof confirmBody>, @LinkOrigin() origin: string) {
+  async confirm(
+    @OnOrder() call: Call,
+    @Body({ schema: confirmBody }) body: z.output<typeof confirmBody>,
+    @LinkOrigin() origin: string,
+  ) {
     return this.board.order(await this.act.confirm({ ...call, ...body }, body.stage), origin);
   }
 

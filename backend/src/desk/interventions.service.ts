@@ -47,11 +47,15 @@ export class Interventions {
   ) {}
 
   cancel(call: Intervention) {
-    return this.audited('cancel', call, (tx, actor) => this.endings.close(tx, call.orderId, 'cancelled', actor, call.reason));
+    return this.audited('cancel', call, (tx, actor) =>
+      this.endings.close(tx, call.orderId, 'cancelled', actor, call.reason),
+    );
   }
 
   fail(call: Intervention) {
-    return this.audited('fail', call, (tx, actor) => this.endings.close(tx, call.orderId, 'failed', actor, call.reason));
+    return this.audited('fail', call, (tx, actor) =>
+      this.endings.close(tx, call.orderId, 'failed', actor, call.reason),
+    );
   }
 
   release(call: Intervention, force: boolean) {
@@ -69,7 +73,12 @@ export class Interventions {
       const order = await lockOrder(tx, call.orderId);
       if (order.status !== 'offered') throw new Refusal('wrong_stage');
       const now = this.clock.now();
-      await this.records.saveOrder(tx, order, { reofferedAt: now, queuedAt: now, offerRound: 0, nextRoundAt: now });
+      await this.records.saveOrder(tx, order, {
+        reofferedAt: now,
+        queuedAt: now,
+        offerRound: 0,
+        nextRoundAt: now,
+      });
       await this.records.log(tx, order.id, 'reoffered', actor, { reason: call.reason });
       await this.events.emitSerial('orderQueued', { tx, orderId: order.id, hadOffers: false });
     });
@@ -80,7 +89,9 @@ export class Interventions {
       const ride = await lockActiveRide(tx, call.orderId);
       const stage = nextStage(ride.order.status);
       if (!stage || !needsCode(stage) || attemptsLeft(ride.order) !== 0) throw new Refusal('not_locked');
-      const { order } = await this.records.saveRide(tx, ride, { order: this.codes.renewed(ride.order, stage) });
+      const { order } = await this.records.saveRide(tx, ride, {
+        order: this.codes.renewed(ride.order, stage),
+      });
       await this.records.log(tx, order.id, 'unlocked', actor, { stage, reason: call.reason });
       if (stage === 'delivered') await this.customerCodes.send(tx, order, origin);
     });
@@ -91,13 +102,18 @@ export class Interventions {
     return this.audited('confirm', call, async (tx, actor) => {
       for (const step of [stage === 'picked_up' ? 'at_pickup' : 'at_drop', stage] as const) {
         const ride = await lockActiveRide(tx, call.orderId);
-        if (nextStage(ride.order.status) === step) await this.stages.advance(tx, ride, step, actor, { reason: call.reason }, this.clock.now());
+        if (nextStage(ride.order.status) === step)
+          await this.stages.advance(tx, ride, step, actor, { reason: call.reason }, this.clock.now());
         else if (step === stage) throw new Refusal('wrong_stage');
       }
     });
   }
 
-  private audited(action: string, call: Intervention, work: (tx: Tx, actor: Actor) => Promise<void>): Promise<string> {
+  private audited(
+    action: string,
+    call: Intervention,
+    work: (tx: Tx, actor: Actor) => Promise<void>,
+  ): Promise<string> {
     const { attempt, staff, orderId, reason } = call;
     return this.idempotency.once(attempt, async (tx) => {
       await work(tx, { staffName: staff.username });

@@ -24,12 +24,19 @@ import { planTrip } from './trips.ts';
 type Correction = Omit<z.output<typeof correctionBody>, 'reason'>;
 
 /** The columns that a correction really changes. The trip, and so the pay, can only grow. */
-function changesFor(order: OrderRow, { tripKm, polyline, pickupArea, dropArea, ...details }: Correction, roadFactor: number) {
+function changesFor(
+  order: OrderRow,
+  { tripKm, polyline, pickupArea, dropArea, ...details }: Correction,
+  roadFactor: number,
+) {
   const next = { ...order, ...details };
   const pickupMoved = next.pickupLat !== order.pickupLat || next.pickupLng !== order.pickupLng;
   const dropMoved = next.dropLat !== order.dropLat || next.dropLng !== order.dropLng;
   const moved = pickupMoved || dropMoved;
-  const trip = planTrip({ ...next, tripKm, polyline: polyline === undefined && !moved ? order.polyline : polyline }, roadFactor);
+  const trip = planTrip(
+    { ...next, tripKm, polyline: polyline === undefined && !moved ? order.polyline : polyline },
+    roadFactor,
+  );
   const wanted: Partial<OrderRow> = {
     ...details,
     polyline: trip.polyline,
@@ -37,7 +44,8 @@ function changesFor(order: OrderRow, { tripKm, polyline, pickupArea, dropArea, .
     pickupArea: pickupArea ?? (pickupMoved || pickupArea === null ? trip.pickupArea : order.pickupArea),
     dropArea: dropArea ?? (dropMoved || dropArea === null ? trip.dropArea : order.dropArea),
   };
-  const differs = ([name, value]: [string, unknown]) => JSON.stringify(value) !== JSON.stringify(order[name as keyof OrderRow]);
+  const differs = ([name, value]: [string, unknown]) =>
+    JSON.stringify(value) !== JSON.stringify(order[name as keyof OrderRow]);
   return { moved, changes: Object.fromEntries(Object.entries(wanted).filter(differs)) as Partial<OrderRow> };
 }
 
@@ -68,9 +76,17 @@ export class OrderEntry {
       const trip = planTrip(input, roadFactor);
       const id = randomUUID();
       const now = this.clock.now();
-      const areas = { pickupArea: input.pickupArea ?? trip.pickupArea, dropArea: input.dropArea ?? trip.dropArea };
+      const areas = {
+        pickupArea: input.pickupArea ?? trip.pickupArea,
+        dropArea: input.dropArea ?? trip.dropArea,
+      };
       const times = { queuedAt: now, createdAt: now, updatedAt: now };
-      const order = only(await tx.insert(orders).values({ ...input, ...trip, ...areas, ...times, ...this.codes.first(id), id, basePay, perKm }).returning());
+      const order = only(
+        await tx
+          .insert(orders)
+          .values({ ...input, ...trip, ...areas, ...times, ...this.codes.first(id), id, basePay, perKm })
+          .returning(),
+      );
       await this.rememberSeller(tx, order);
       await this.records.log(tx, id, 'created', { staffName: staff.username });
       await this.audit.record(tx, staff, 'order.create', id);
@@ -81,7 +97,12 @@ export class OrderEntry {
     });
   }
 
-  correct(staff: StaffCaller, id: string, { reason, ...correction }: z.output<typeof correctionBody>, origin: string): Promise<void> {
+  correct(
+    staff: StaffCaller,
+    id: string,
+    { reason, ...correction }: z.output<typeof correctionBody>,
+    origin: string,
+  ): Promise<void> {
     return this.database.transaction(async (tx) => {
       const { order, assignment } = await lockWithWinner(tx, id);
       if (!isOpen(order.status)) throw new Refusal('wrong_stage');
@@ -104,6 +125,9 @@ export class OrderEntry {
   private async rememberSeller(tx: Tx, order: OrderRow): Promise<void> {
     const { sellerName, sellerPhone, pickupAddress, pickupArea, pickupLat, pickupLng } = order;
     const place = { pickupAddress, pickupArea, pickupLat, pickupLng, usedAt: this.clock.now() };
-    await tx.insert(sellers).values({ sellerName, sellerPhone, ...place }).onConflictDoUpdate({ target: [sellers.sellerPhone, sellers.sellerName], set: place });
+    await tx
+      .insert(sellers)
+      .values({ sellerName, sellerPhone, ...place })
+      .onConflictDoUpdate({ target: [sellers.sellerPhone, sellers.sellerName], set: place });
   }
 }

@@ -15,7 +15,11 @@ test.each([
   [{ tripKm: 1.1 + 2.2 }, 3300, 5140],
   [{ tripKm: '৪.১' }, 4100, 5780],
   [{ tripKm: undefined, ...dropAt(2000) }, 2600, 4580],
-  [{ tripKm: null, ...dropAt(2000), polyline: [PICKUP, north(PICKUP, 2500), north(PICKUP, 2000)] }, 3000, 4900],
+  [
+    { tripKm: null, ...dropAt(2000), polyline: [PICKUP, north(PICKUP, 2500), north(PICKUP, 2000)] },
+    3000,
+    4900,
+  ],
 ])('%j is %i m and pays %i, as quoted', async (changes, tripM, payout) => {
   expect(await service.admin.post('/ops/orders/quote', orderInput(changes))).toMatchObject({ tripM, payout });
   expect(await service.admin.createOrder(changes)).toMatchObject({ tripM, payout });
@@ -53,33 +57,54 @@ test('a correction can raise the pay but never lower it, and reaches the partner
   const rider = await service.rider();
   const order = await service.admin.createOrder({ tripKm: 2 });
   await rider.carry(order, 'picked_up');
-  expect(await correct(order, { note: 'Side door' })).toMatchObject({ payout: 4100, dropLat: DROP.lat, dropArea: 'Narayanpur' });
-  expect(await correct(order, { tripKm: 1, ...dropAt(500) })).toMatchObject({ payout: 4100, dropArea: 'Mirchak' });
+  expect(await correct(order, { note: 'Side door' })).toMatchObject({
+    payout: 4100,
+    dropLat: DROP.lat,
+    dropArea: 'Narayanpur',
+  });
+  expect(await correct(order, { tripKm: 1, ...dropAt(500) })).toMatchObject({
+    payout: 4100,
+    dropArea: 'Mirchak',
+  });
   const socket = await rider.connect();
   const moved = await correct(order, { ...dropAt(5000), reason: 'Customer moved' });
-  expect(await socket.next('order:update')).toMatchObject({ payout: 7700, note: 'Side door', ...dropAt(5000) });
+  expect(await socket.next('order:update')).toMatchObject({
+    payout: 7700,
+    note: 'Side door',
+    ...dropAt(5000),
+  });
   await rider.step(moved, 'at_drop');
   expect((await rider.step(order, 'delivered')).body.earned).toBe(7700);
-  expect((await service.admin.send('PATCH', `/ops/orders/${order.id}`, { note: 'Too late' })).status).toBe(409);
+  expect((await service.admin.send('PATCH', `/ops/orders/${order.id}`, { note: 'Too late' })).status).toBe(
+    409,
+  );
 });
 
 test('moving a waiting order’s pickup starts its offers again', async () => {
   const there = north(PICKUP, 9000);
   const [near, far] = [await service.rider(), await service.rider(there)];
   const { offers } = await correct(await service.admin.createOrder(), { pickupLat: there.lat });
-  expect(offers).toMatchObject([{ partnerId: near.id, closedReason: 'withdrawn' }, { partnerId: far.id, state: 'pending' }]);
+  expect(offers).toMatchObject([
+    { partnerId: near.id, closedReason: 'withdrawn' },
+    { partnerId: far.id, state: 'pending' },
+  ]);
 });
 
 test('new rates apply to new orders only', async () => {
   const old = await service.admin.createOrder();
   await service.admin.ok('PUT', '/ops/settings', { basePay: 2000, perKm: 1000 });
-  expect([(await service.admin.createOrder()).payout, (await correct(old, { itemsCount: 2 })).payout]).toEqual([6000, 5700]);
+  expect([
+    (await service.admin.createOrder()).payout,
+    (await correct(old, { itemsCount: 2 })).payout,
+  ]).toEqual([6000, 5700]);
   await service.admin.ok('PUT', '/ops/settings', { basePay: 2500, perKm: 800 });
 });
 
 test('sellers are remembered, and orders are found by code or customer’s number', async () => {
   const order = await service.admin.createOrder({ sellerName: '100% Sample', customerPhone: '9832055577' });
-  expect((await service.admin.get('/ops/sellers?search=%25')).items).toMatchObject([{ sellerName: '100% Sample', pickupLat: PICKUP.lat }]);
+  expect((await service.admin.get('/ops/sellers?search=%25')).items).toMatchObject([
+    { sellerName: '100% Sample', pickupLat: PICKUP.lat },
+  ]);
   for (const search of [order.code.toLowerCase(), order.code.slice(4), '098320 55577']) {
     expect((await service.admin.get(`/ops/orders?search=${search}`)).items).toMatchObject([{ id: order.id }]);
   }
@@ -87,7 +112,8 @@ test('sellers are remembered, and orders are found by code or customer’s numbe
 
 test('an order that nobody takes is flagged after five minutes', async () => {
   const order = await service.admin.createOrder();
-  const flagged = async () => (await service.admin.get('/ops/attention')).items.filter(({ orderId }) => orderId === order.id);
+  const flagged = async () =>
+    (await service.admin.get('/ops/attention')).items.filter(({ orderId }) => orderId === order.id);
   await service.pass(4 * MINUTE);
   expect(await flagged()).toEqual([]);
   await service.pass(MINUTE + 1);

@@ -24,5 +24,10 @@ export function planTrip(input: TripInput, roadFactor: number) {
   const polyline = route?.value ?? null;
   const tripM = tripMetres({ ...stops, statedM: input.tripKm, polyline }, roadFactor);
   if (tripM > LONGEST_TRIP_M) throw invalid({ polyline: 'too_long' });
-  return { tripM, polyline, pickupArea: nearestPlace(stops.pickup).name, dropArea: nearestPlace(stops.drop).name };
+  return {
+    tripM,
+    polyline,
+    pickupArea: nearestPlace(stops.pickup).name,
+    dropArea: nearestPlace(stops.drop).name,
+  };
 }

@@ -12,7 +12,8 @@ async function ridersAt(...distances) {
 }
 
 const offersOf = async (order) => (await service.admin.order(order)).offers;
-const ringing = async (order) => (await offersOf(order)).filter(({ state }) => state === 'pending').map(({ partnerId }) => partnerId);
+const ringing = async (order) =>
+  (await offersOf(order)).filter(({ state }) => state === 'pending').map(({ partnerId }) => partnerId);
 const ids = (riders) => riders.map(({ id }) => id);
 const answer = (rider, offer, verb) => rider.send('POST', `/offers/${offer.id}/${verb}`);
 const offerTo = async (rider) => (await rider.state()).offer;
@@ -22,7 +23,18 @@ test('the offer reaches the socket with areas, distances and the pay sum, and no
   const socket = await rider.connect();
   const order = await service.admin.createOrder();
   const offer = await socket.next('offer:new');
-  expect(offer).toMatchObject({ orderId: order.id, category: 'grocery', itemsCount: 5, pickupArea: 'Mirchak', dropArea: 'Narayanpur', pickupDistanceM: 3000, tripKm: 4, basePay: 2500, distancePay: 3200, payout: 5700 });
+  expect(offer).toMatchObject({
+    orderId: order.id,
+    category: 'grocery',
+    itemsCount: 5,
+    pickupArea: 'Mirchak',
+    dropArea: 'Narayanpur',
+    pickupDistanceM: 3000,
+    tripKm: 4,
+    basePay: 2500,
+    distancePay: 3200,
+    payout: 5700,
+  });
   expect(JSON.stringify(offer)).not.toMatch(/Sample|98320555|gate|Lat/);
   const [made] = await offersOf(order);
   expect(Date.parse(made.expiresAt) - Date.parse(made.sentAt)).toBeCloseTo(30 * SECOND, -3);
@@ -32,7 +44,13 @@ test('rounds go nearest first: one, a second after 4 s, then two every 10 s', as
   const riders = await ridersAt(100, 200, 300, 400, 500, 600, 700);
   const order = await service.admin.createOrder();
   expect(await ringing(order)).toEqual(ids(riders.slice(0, 1)));
-  for (const [seconds, count] of [[0, 1], [4, 2], [4, 2], [6, 4], [10, 6]]) {
+  for (const [seconds, count] of [
+    [0, 1],
+    [4, 2],
+    [4, 2],
+    [6, 4],
+    [10, 6],
+  ]) {
     await service.pass(seconds * SECOND);
     expect(await ringing(order)).toEqual(ids(riders.slice(0, count)));
   }
@@ -55,7 +73,11 @@ test('only an approved, online, free partner with a fresh fix within 5 km is ask
 });
 
 test('waiting orders reach, oldest first, whoever comes online, comes near or becomes free', async () => {
-  const orders = [await service.admin.createOrder(), await service.admin.createOrder(), await service.admin.createOrder()];
+  const orders = [
+    await service.admin.createOrder(),
+    await service.admin.createOrder(),
+    await service.admin.createOrder(),
+  ];
   const [first, far] = await ridersAt(100, 9000);
   await service.pass(0);
   await first.carry(orders[0], 'at_drop');
@@ -87,7 +109,10 @@ test('an offer expires after 30 s, even before a sweep, and may come again after
   const offer = await socket.next('offer:new');
   await vi.waitFor(async () => expect((await offersOf(order))[0].seenAt).not.toBeNull(), 20_000);
   service.clock.advance(30 * SECOND);
-  expect(await answer(rider, offer, 'accept')).toMatchObject({ status: 410, body: { code: 'offer_expired' } });
+  expect(await answer(rider, offer, 'accept')).toMatchObject({
+    status: 410,
+    body: { code: 'offer_expired' },
+  });
   await service.pass(0);
   expect(await socket.next('offer:closed')).toEqual({ id: offer.id, reason: 'expired' });
   await service.pass(40 * SECOND);
@@ -103,17 +128,20 @@ test('when the nearest phone is dead the next one gets the order', async () => {
   expect((await next.accept()).id).toBe(order.id);
 });
 
-test.each([20, 50])('an offer that never reached the phone gets a full 30 s at a heartbeat %i s later, once', async (seconds) => {
-  const [rider] = await ridersAt(100);
-  await service.admin.createOrder();
-  await service.pass(seconds * SECOND);
-  const { offer, serverTime } = await rider.upload([]);
-  expect(Date.parse(offer.expiresAt) - Date.parse(serverTime)).toBeGreaterThan(25 * SECOND);
-  await service.pass(20 * SECOND);
-  expect((await rider.ping()).offer).toMatchObject({ id: offer.id, expiresAt: offer.expiresAt });
-  await service.pass(10 * SECOND);
-  expect((await rider.ping()).offer).toBeNull();
-});
+test.each([20, 50])(
+  'an offer that never reached the phone gets a full 30 s at a heartbeat %i s later, once',
+  async (seconds) => {
+    const [rider] = await ridersAt(100);
+    await service.admin.createOrder();
+    await service.pass(seconds * SECOND);
+    const { offer, serverTime } = await rider.upload([]);
+    expect(Date.parse(offer.expiresAt) - Date.parse(serverTime)).toBeGreaterThan(25 * SECOND);
+    await service.pass(20 * SECOND);
+    expect((await rider.ping()).offer).toMatchObject({ id: offer.id, expiresAt: offer.expiresAt });
+    await service.pass(10 * SECOND);
+    expect((await rider.ping()).offer).toBeNull();
+  },
+);
 
 test('a missed offer is not made again once the order is gone', async () => {
   const [rider] = await ridersAt(100);
@@ -128,8 +156,12 @@ test('the loser hears "Order taken", a cancellation is told apart, and the winne
   const order = await service.admin.createOrder();
   await service.pass(4 * SECOND);
   const [won, lost] = [await offerTo(winner), await offerTo(loser)];
-  for (let taps = 0; taps < 2; taps++) expect((await answer(winner, won, 'accept')).body).toMatchObject({ id: order.id, status: 'accepted' });
-  expect(await answer(loser, lost, 'accept')).toMatchObject({ status: 409, body: { code: 'order_taken', message: 'Order taken' } });
+  for (let taps = 0; taps < 2; taps++)
+    expect((await answer(winner, won, 'accept')).body).toMatchObject({ id: order.id, status: 'accepted' });
+  expect(await answer(loser, lost, 'accept')).toMatchObject({
+    status: 409,
+    body: { code: 'order_taken', message: 'Order taken' },
+  });
   expect(await offerTo(loser)).toBeNull();
 
   const second = await service.admin.createOrder();
@@ -146,7 +178,8 @@ test('a partner suspended with an offer showing cannot accept it, but may finish
   const [rider] = await ridersAt(100);
   await service.admin.createOrder();
   const offer = await offerTo(rider);
-  for (const { id } of [rider, carrying]) await service.admin.post(`/ops/partners/${id}/status`, { status: 'suspended', reason: 'Test' });
+  for (const { id } of [rider, carrying])
+    await service.admin.post(`/ops/partners/${id}/status`, { status: 'suspended', reason: 'Test' });
   expect(await answer(rider, offer, 'accept')).toMatchObject({ status: 403, body: { code: 'not_approved' } });
   expect((await carrying.step(inHand, 'delivered')).body.earned).toBe(5700);
 });
@@ -164,10 +197,16 @@ test('only two hours without contact set an idle partner offline, with the reaso
   const [carrying] = await ridersAt(100);
   await carrying.carry(await service.admin.createOrder(), 'accepted');
   const [idle] = await ridersAt(100);
-  for (const [ms, online] of [[2 * HOUR - MINUTE, true], [2 * MINUTE, false]]) {
+  for (const [ms, online] of [
+    [2 * HOUR - MINUTE, true],
+    [2 * MINUTE, false],
+  ]) {
     service.clock.advance(ms);
     await service.run('end-silent-shifts');
-    expect((await idle.state()).partner).toMatchObject({ online, offlineReason: online ? null : 'no_contact' });
+    expect((await idle.state()).partner).toMatchObject({
+      online,
+      offlineReason: online ? null : 'no_contact',
+    });
   }
   expect((await carrying.state()).partner.online).toBe(true);
 });

@@ -42,13 +42,25 @@ export class Dispatcher {
   /** Makes every round that is due, oldest order first. */
   async makeRounds(tx: Tx): Promise<void> {
     await this.takeTurn(tx);
-    const due = await tx.select().from(orders).where(this.isDue()).orderBy(orders.createdAt, orders.number).for('no key update', { skipLocked: true });
+    const due = await tx
+      .select()
+      .from(orders)
+      .where(this.isDue())
+      .orderBy(orders.createdAt, orders.number)
+      .for('no key update', { skipLocked: true });
     if (due.length === 0) return;
     const free = await freePartners(tx, due.map(pickupOf), this.clock.now());
     if (free.length === 0) return;
     const barred = await this.barredPartners(tx, due);
-    const candidates = due.map((order) => ({ id: order.id, pickup: pickupOf(order), round: order.offerRound, barred: new Set(barred.get(order.id)) }));
-    const rounds = new Map(planRounds(candidates, free, await readSettings(tx)).map((round) => [round.orderId, round]));
+    const candidates = due.map((order) => ({
+      id: order.id,
+      pickup: pickupOf(order),
+      round: order.offerRound,
+      barred: new Set(barred.get(order.id)),
+    }));
+    const rounds = new Map(
+      planRounds(candidates, free, await readSettings(tx)).map((round) => [round.orderId, round]),
+    );
     for (const order of due) {
       const round = rounds.get(order.id);
       if (!round) continue;
@@ -66,12 +78,25 @@ export class Dispatcher {
     const missed = and(eq(offers.partnerId, partnerId), sql`${offers.missed}`);
     const offeredAgain = sql`exists (select from offers later where later.order_id = offers.order_id
       and later.partner_id = offers.partner_id and later.sent_at > offers.sent_at)`;
-    const owed = tx.select({ id: offers.orderId }).from(offers).where(and(missed, sql`not ${offeredAgain}`));
-    const waiting = await tx.select().from(orders).where(and(isWaiting, inArray(orders.id, owed))).orderBy(orders.createdAt).for('no key update', { skipLocked: true });
+    const owed = tx
+      .select({ id: offers.orderId })
+      .from(offers)
+      .where(and(missed, sql`not ${offeredAgain}`));
+    const waiting = await tx
+      .select()
+      .from(orders)
+      .where(and(isWaiting, inArray(orders.id, owed)))
+      .orderBy(orders.createdAt)
+      .for('no key update', { skipLocked: true });
     await tx.update(offers).set({ missed: false }).where(missed);
     if (waiting.length === 0) return;
     const free = await freePartners(tx, waiting.map(pickupOf), this.clock.now(), partnerId);
-    const candidates = waiting.map((order) => ({ id: order.id, pickup: pickupOf(order), round: 0, barred: new Set<string>() }));
+    const candidates = waiting.map((order) => ({
+      id: order.id,
+      pickup: pickupOf(order),
+      round: 0,
+      barred: new Set<string>(),
+    }));
     const [round] = planRounds(candidates, free, await readSettings(tx));
     const order = waiting.find(({ id }) => id === round?.orderId);
     if (order && round) await this.records.open(tx, order, round.offers);
@@ -79,12 +104,22 @@ export class Dispatcher {
 
   private async sweep(): Promise<void> {
     const { db } = this.database;
-    const overdue = db.select({ id: offers.id }).from(offers).where(and(isPending, lte(offers.expiresAt, this.clock.now())));
-    const work = await rowsOf(db, sql`select 1 where exists ${overdue} or exists (select from ${orders} where ${this.isDue()})`);
+    const overdue = db
+      .select({ id: offers.id })
+      .from(offers)
+      .where(and(isPending, lte(offers.expiresAt, this.clock.now())));
+    const work = await rowsOf(
+      db,
+      sql`select 1 where exists ${overdue} or exists (select from ${orders} where ${this.isDue()})`,
+    );
     if (work.length === 0) return;
     await this.database.transaction(async (tx) => {
       await this.takeTurn(tx);
-      await this.records.close(tx, inArray(offers.id, overdue.for('update', { skipLocked: true })), 'expired');
+      await this.records.close(
+        tx,
+        inArray(offers.id, overdue.for('update', { skipLocked: true })),
+        'expired',
+      );
       await this.makeRounds(tx);
     });
   }
@@ -107,7 +142,10 @@ export class Dispatcher {
       .innerJoin(orders, eq(orders.id, offers.orderId))
       .where(
         and(
-          inArray(offers.orderId, due.map(({ id }) => id)),
+          inArray(
+            offers.orderId,
+            due.map(({ id }) => id),
+          ),
           sql`(${orders.reofferedAt} is null or ${offers.closedAt} > ${orders.reofferedAt})`,
           sql`(${offers.closedReason} in ('rejected', 'accepted')
             or ${offers.closedReason} = 'expired' and ${offers.expiresAt} > ${this.clock.after(-EXPIRED_REST_MS).toISOString()})`,

@@ -10,7 +10,12 @@ const span = (degrees: number[]) => {
 };
 
 /** Who may be offered an order, in the box around these pickups. */
-export async function freePartners(db: Db, pickups: Point[], now: Date, partnerId?: string): Promise<FreePartner[]> {
+export async function freePartners(
+  db: Db,
+  pickups: Point[],
+  now: Date,
+  partnerId?: string,
+): Promise<FreePartner[]> {
   const freshSince = new Date(now.getTime() - FRESH_FIX_MS).toISOString();
   // One JSON value is read several times faster than thousands of rows.
   const query = sql`

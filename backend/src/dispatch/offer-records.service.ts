@@ -63,7 +63,8 @@ export class OfferRecords {
       })
       .where(and(isPending, which))
       .returning({ id: offers.id, partnerId: offers.partnerId });
-    for (const { id, partnerId } of closed) this.realtime.toPartner(tx, partnerId, 'offer:closed', { id, reason });
+    for (const { id, partnerId } of closed)
+      this.realtime.toPartner(tx, partnerId, 'offer:closed', { id, reason });
     if (closed.length > 0) this.realtime.toStaff(tx, 'orders');
     return closed.length;
   }

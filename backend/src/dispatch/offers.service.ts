@@ -16,10 +16,18 @@ import { Dispatcher } from './dispatcher.service.ts';
 import { isPending, OfferRecords } from './offer-records.service.ts';
 import { offers, type OfferRow } from './offers.table.ts';
 
-const REFUSAL_AFTER: Partial<Record<OfferClosedReason, RefusalCode>> = { taken: 'order_taken', cancelled: 'order_cancelled' };
+const REFUSAL_AFTER: Partial<Record<OfferClosedReason, RefusalCode>> = {
+  taken: 'order_taken',
+  cancelled: 'order_cancelled',
+};
 
 const ownOffer = async (db: Db, partnerId: string, id: string): Promise<OfferRow> =>
-  found(await db.select().from(offers).where(and(eq(offers.id, id), eq(offers.partnerId, partnerId))));
+  found(
+    await db
+      .select()
+      .from(offers)
+      .where(and(eq(offers.id, id), eq(offers.partnerId, partnerId))),
+  );
 
 /** The partner's side of an offer. */
 @Injectable()
@@ -39,7 +47,11 @@ export class Offers {
     const { db } = this.database;
     const now = this.clock.now();
     const pending = and(eq(offers.partnerId, partnerId), isPending, gt(offers.expiresAt, now));
-    const [row] = await db.select().from(offers).innerJoin(orders, eq(orders.id, offers.orderId)).where(pending);
+    const [row] = await db
+      .select()
+      .from(offers)
+      .innerJoin(orders, eq(orders.id, offers.orderId))
+      .where(pending);
     if (!row) return null;
     if (row.offers.seenAt) return this.records.view(row.offers, row.orders);
     await db
@@ -65,7 +77,9 @@ export class Offers {
         throw new Refusal(REFUSAL_AFTER[closedReason ?? 'expired'] ?? 'offer_expired');
       }
       await this.records.close(tx, eq(offers.orderId, order.id), 'taken');
-      const assignment = only(await tx.insert(assignments).values({ orderId: order.id, partnerId, acceptedAt: now }).returning());
+      const assignment = only(
+        await tx.insert(assignments).values({ orderId: order.id, partnerId, acceptedAt: now }).returning(),
+      );
       await this.orders.saveRide(tx, { order, assignment }, { order: { status: 'accepted' } });
       await this.orders.log(tx, order.id, 'accepted', { partnerId });
       await recordContact(tx, partnerId, now);
@@ -77,7 +91,8 @@ export class Offers {
   async reject(partnerId: string, offerId: string): Promise<void> {
     await this.database.transaction(async (tx) => {
       const offer = await ownOffer(tx, partnerId, offerId);
-      if (await this.records.close(tx, eq(offers.id, offer.id), 'rejected')) await this.dispatcher.makeRounds(tx);
+      if (await this.records.close(tx, eq(offers.id, offer.id), 'rejected'))
+        await this.dispatcher.makeRounds(tx);
     });
   }
 }

@@ -24,13 +24,11 @@ const outcomes = async (calls) =>
 const times = (count, value) => Array(count).fill(value);
 const accept = (offer) => service.app.get(Offers).accept(null, offer.partnerId, offer.id);
 const step = (rider, order, stage, code?, key?) =>
-  service.app
-    .get(Stages)
-    .take(key ? { caller: rider.id, route: order.id, key } : null, rider.id, order.id, {
-      stage,
-      code,
-      position: { ...DROP, accuracyM: 5 },
-    });
+  service.app.get(Stages).take(key ? { caller: rider.id, route: order.id, key } : null, rider.id, order.id, {
+    stage,
+    code,
+    position: { ...DROP, accuracyM: 5 },
+  });
 const pending = () => service.db.select().from(offers).where(eq(offers.state, 'pending'));
 const offerRow = (order, partnerId) => ({
   orderId: order.id,

@@ -33,7 +33,13 @@ export class Documents {
   /** Always all four kinds. */
   async list(db: Db, partner: PartnerRow): Promise<PartnerDocument[]> {
     const rows = await db.select().from(documents).where(eq(documents.partnerId, partner.id));
-    return DOCUMENT_KINDS.map((kind) => documentView(partner, kind, rows.find((row) => row.kind === kind)));
+    return DOCUMENT_KINDS.map((kind) =>
+      documentView(
+        partner,
+        kind,
+        rows.find((row) => row.kind === kind),
+      ),
+    );
   }
 
   async get(db: Db, partner: PartnerRow, kind: DocumentKind): Promise<PartnerDocument> {

@@ -25,7 +25,10 @@ export class RegistrationController {
   }
 
   @Put('partner')
-  saveDetails(@Caller() partner: PartnerCaller, @Body({ schema: detailsBody }) details: Details): Promise<Partner> {
+  saveDetails(
+    @Caller() partner: PartnerCaller,
+    @Body({ schema: detailsBody }) details: Details,
+  ): Promise<Partner> {
     return this.registration.saveDetails(partner.id, details);
   }
 

@@ -49,7 +49,12 @@ export class Registration {
     });
   }
 
-  async upload(attempt: Attempt, partnerId: string, kind: DocumentKind, file: Upload): Promise<PartnerDocument> {
+  async upload(
+    attempt: Attempt,
+    partnerId: string,
+    kind: DocumentKind,
+    file: Upload,
+  ): Promise<PartnerDocument> {
     const jpeg = await this.images.prepare(partnerId, file);
     await this.idempotency.once(attempt, async (tx) => {
       const partner = await this.lockOpen(tx, partnerId);

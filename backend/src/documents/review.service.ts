@@ -30,14 +30,25 @@ export class Review {
     private readonly partners: Partners,
   ) {}
 
-  async decideDocument(attempt: Attempt, staff: StaffCaller, id: string, body: ReviewBody): Promise<PartnerDocument> {
+  async decideDocument(
+    attempt: Attempt,
+    staff: StaffCaller,
+    id: string,
+    body: ReviewBody,
+  ): Promise<PartnerDocument> {
     const { db } = this.database;
     const { partnerId, kind } = found(await db.select().from(documents).where(eq(documents.id, id)));
     const reason = body.state === 'rejected' ? (body.rejectReason ?? null) : null;
     await this.idempotency.once(attempt, async (tx) => {
       const partner = await this.lockAsSeen(tx, partnerId, body.version);
       await this.documents.setState(tx, partner, eq(documents.id, id), body.state, reason);
-      await this.audit.record(tx, staff, `document.${body.state === 'approved' ? 'approve' : 'reject'}`, partnerId, { kind });
+      await this.audit.record(
+        tx,
+        staff,
+        `document.${body.state === 'approved' ? 'approve' : 'reject'}`,
+        partnerId,
+        { kind },
+      );
       // The next move is the partner's, so they leave the queue, or the road, until they submit again.
       const submitted = partner.status === 'pending' || partner.status === 'approved';
       if (reason && submitted && isRequired(kind, partner.vehicleType)) {
@@ -48,7 +59,12 @@ export class Review {
     return this.documents.get(db, await this.partners.get(db, partnerId), kind);
   }
 
-  async decidePartner(attempt: Attempt, staff: StaffCaller, id: string, body: PartnerStatusBody): Promise<PartnerFile> {
+  async decidePartner(
+    attempt: Attempt,
+    staff: StaffCaller,
+    id: string,
+    body: PartnerStatusBody,
+  ): Promise<PartnerFile> {
     const { status } = body;
     await this.idempotency.once(attempt, async (tx) => {
       const partner = await this.lockAsSeen(tx, id, body.version);
@@ -73,7 +89,8 @@ export class Review {
   private async lockAsSeen(tx: Tx, partnerId: string, version: string | undefined): Promise<PartnerRow> {
     const partner = await this.partners.lock(tx, partnerId);
     if (partner.closedAt) throw new Refusal('account_closed');
-    if (version && version !== (await this.files.of(tx, partner)).version) throw new Refusal('changed_meanwhile');
+    if (version && version !== (await this.files.of(tx, partner)).version)
+      throw new Refusal('changed_meanwhile');
     return partner;
   }
 }

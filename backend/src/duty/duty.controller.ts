@@ -26,7 +26,10 @@ export class DutyController {
   }
 
   @Put('partner/presence')
-  setPresence(@Caller() partner: PartnerCaller, @Body({ schema: presenceBody }) body: z.output<typeof presenceBody>) {
+  setPresence(
+    @Caller() partner: PartnerCaller,
+    @Body({ schema: presenceBody }) body: z.output<typeof presenceBody>,
+  ) {
     return this.presence.set(partner.id, body.online);
   }
 

@@ -23,11 +23,15 @@ export class DutyGateway {
 
   @SubscribeMessage('ping')
   ping(socket: Socket, message: unknown) {
-    return answerPartner(socket, (partner) => this.pings.receive(partner, validate(pingsBody, asBatch(message))));
+    return answerPartner(socket, (partner) =>
+      this.pings.receive(partner, validate(pingsBody, asBatch(message))),
+    );
   }
 
   @SubscribeMessage('presence')
   setPresence(socket: Socket, message: unknown) {
-    return answerPartner(socket, (partner) => this.presence.set(partner.id, validate(presenceBody, message).online));
+    return answerPartner(socket, (partner) =>
+      this.presence.set(partner.id, validate(presenceBody, message).online),
+    );
   }
 }

@@ -19,7 +19,9 @@ const idsOf = (pings) => pings.map(({ id }) => id);
 test('one bad ping of 12 fails nothing, and a resent batch is stored once, in order', async () => {
   const { rider, order, trail } = await onTheRoad();
   service.clock.advance(2 * MINUTE);
-  const batch = Array.from({ length: 12 }, (_, index) => rider.fix(north(PICKUP, index), (11 - index) * 10 * SECOND, { orderId: order.id }));
+  const batch = Array.from({ length: 12 }, (_, index) =>
+    rider.fix(north(PICKUP, index), (11 - index) * 10 * SECOND, { orderId: order.id }),
+  );
   batch[2].lat = 'north';
   expect(await rider.upload(batch)).toMatchObject({ stored: 11, discarded: 1, order: { id: order.id } });
   expect(await rider.upload([...batch, batch[0]])).toMatchObject({ stored: 0, duplicates: 12, discarded: 1 });
@@ -28,11 +30,22 @@ test('one bad ping of 12 fails nothing, and a resent batch is stored once, in or
 
 test('100 m accuracy is kept; worse, missing or not positive is not', async () => {
   const rider = await service.rider();
-  for (const [accuracyM, stored] of [[100, 1], [1e-60, 1], [100.1, 0], [undefined, 0], [0, 0], [-1, 0]]) {
+  for (const [accuracyM, stored] of [
+    [100, 1],
+    [1e-60, 1],
+    [100.1, 0],
+    [undefined, 0],
+    [0, 0],
+    [-1, 0],
+  ]) {
     expect((await rider.upload([rider.fix(PICKUP, 0, { accuracyM, speed: -1 })])).stored).toBe(stored);
   }
-  expect(await rider.upload([null, 7, {}, rider.fix(PICKUP, 0, { recordedAt: '0001-01-01T00:00:00Z' })])).toMatchObject({ stored: 0, discarded: 4 });
-  expect((await rider.send('POST', '/pings', { pings: Array(101).fill({}) })).body.causes).toEqual({ pings: 'too_long' });
+  expect(
+    await rider.upload([null, 7, {}, rider.fix(PICKUP, 0, { recordedAt: '0001-01-01T00:00:00Z' })]),
+  ).toMatchObject({ stored: 0, discarded: 4 });
+  expect((await rider.send('POST', '/pings', { pings: Array(101).fill({}) })).body.causes).toEqual({
+    pings: 'too_long',
+  });
 });
 
 test('a ping dated next year, or a backlog after a fresh ping, neither moves nor freezes the marker', async () => {
@@ -59,7 +72,11 @@ test('nothing taken off duty is stored, but a backlog from the shift is', async 
   service.clock.advance(5 * MINUTE);
   await rider.setOnline(false);
   service.clock.advance(MINUTE);
-  expect(await rider.upload([rider.fix(PICKUP, 3 * MINUTE), rider.fix()])).toMatchObject({ stored: 1, discarded: 1, online: false });
+  expect(await rider.upload([rider.fix(PICKUP, 3 * MINUTE), rider.fix()])).toMatchObject({
+    stored: 1,
+    discarded: 1,
+    online: false,
+  });
 });
 
 test('a ping cannot be written into another partner’s trail', async () => {
@@ -71,7 +88,9 @@ test('a ping cannot be written into another partner’s trail', async () => {
 
 test('heartbeats that share a commit each get their own answer', async () => {
   const riders = await Promise.all([1, 2, 3, 4, 5, 6].map(() => service.rider()));
-  const answers = await Promise.all(riders.map((rider, index) => rider.upload(Array.from({ length: index * 20 }, () => rider.fix()))));
+  const answers = await Promise.all(
+    riders.map((rider, index) => rider.upload(Array.from({ length: index * 20 }, () => rider.fix()))),
+  );
   expect(answers.map(({ stored }) => stored)).toEqual([0, 20, 40, 60, 80, 100]);
 });
 
@@ -80,12 +99,18 @@ test('the socket’s ping and presence are the same handlers', async () => {
   const socket = await rider.connect();
   const recordedAt = new Date().toISOString();
   service.clock.advance(MINUTE);
-  expect(await socket.emitWithAck('ping', { ...PICKUP, accuracy: 9, recordedAt, sentAt: recordedAt })).toMatchObject({ stored: 1 });
-  expect(await socket.emitWithAck('ping', { sentAt: recordedAt, pings: [rider.fix()] })).toMatchObject({ stored: 1 });
+  expect(
+    await socket.emitWithAck('ping', { ...PICKUP, accuracy: 9, recordedAt, sentAt: recordedAt }),
+  ).toMatchObject({ stored: 1 });
+  expect(await socket.emitWithAck('ping', { sentAt: recordedAt, pings: [rider.fix()] })).toMatchObject({
+    stored: 1,
+  });
   expect(await trail()).toHaveLength(2);
   expect(await socket.emitWithAck('ping', 'junk')).toMatchObject({ code: 'invalid' });
   expect(await socket.emitWithAck('presence', { online: false })).toMatchObject({ online: false });
-  expect(await (await service.admin.connect()).emitWithAck('presence', { online: true })).toMatchObject({ code: 'forbidden' });
+  expect(await (await service.admin.connect()).emitWithAck('presence', { online: true })).toMatchObject({
+    code: 'forbidden',
+  });
 });
 
 test('mocked GPS is flagged once a ride', async () => {
@@ -121,7 +146,10 @@ test('a replaced phone is dropped, and may upload its queue for a day without mo
 test('signing out ends the token, the refresh token and the socket', async () => {
   const rider = await service.rider();
   const socket = await rider.connect();
-  await Promise.all([new Promise((resolve) => socket.once('disconnect', resolve)), rider.post('/auth/sign-out')]);
+  await Promise.all([
+    new Promise((resolve) => socket.once('disconnect', resolve)),
+    rider.post('/auth/sign-out'),
+  ]);
   expect((await rider.send('POST', '/pings', { pings: [] })).status).toBe(401);
   expect((await rider.send('POST', '/auth/refresh', { refreshToken: rider.refreshToken })).status).toBe(401);
   expect((await service.admin.createOrder()).offers).toEqual([]);
@@ -132,7 +160,10 @@ test('trails and idempotency keys are pruned after 30 days', async () => {
   await rider.upload([rider.fix(PICKUP, 0, { orderId: order.id })]);
   const replay = async () => (await rider.step(order, 'at_pickup', {}, { key: 'old' })).status;
   await replay();
-  for (const [days, pings, status] of [[29, 1, 200], [2, 0, 409]]) {
+  for (const [days, pings, status] of [
+    [29, 1, 200],
+    [2, 0, 409],
+  ]) {
     service.clock.advance(days * DAY);
     await service.run('prune-pings');
     await service.run('prune-idempotency-keys');

@@ -20,7 +20,10 @@ import { recordContact } from '../trails/trails.ts';
 const NO_CONTACT_MS = 2 * HOUR;
 
 const activeOrderOf = (db: Db, partnerId: string | typeof partners.id) =>
-  db.select({ id: assignments.id }).from(assignments).where(and(eq(assignments.partnerId, partnerId), isNull(assignments.endedAt)));
+  db
+    .select({ id: assignments.id })
+    .from(assignments)
+    .where(and(eq(assignments.partnerId, partnerId), isNull(assignments.endedAt)));
 
 @Injectable()
 export class Presence {
@@ -41,7 +44,12 @@ export class Presence {
     const offer = await this.offers.deliver(partnerId);
     const orders = await this.orders.current(partnerId);
     const partner = partnerView(await this.partners.get(this.database.db, partnerId));
-    return { partner, offer: orders.activeOrder ? null : offer, ...orders, serverTime: this.clock.now().toISOString() };
+    return {
+      partner,
+      offer: orders.activeOrder ? null : offer,
+      ...orders,
+      serverTime: this.clock.now().toISOString(),
+    };
   }
 
   set(partnerId: string, online: boolean): Promise<Partner> {
@@ -69,7 +77,13 @@ export class Presence {
         .select({ partner: partners })
         .from(partners)
         .innerJoin(positions, eq(positions.partnerId, partners.id))
-        .where(and(partners.online.getSQL(), lt(positions.contactAt, this.clock.after(-NO_CONTACT_MS)), notExists(activeOrderOf(tx, partners.id))))
+        .where(
+          and(
+            partners.online.getSQL(),
+            lt(positions.contactAt, this.clock.after(-NO_CONTACT_MS)),
+            notExists(activeOrderOf(tx, partners.id)),
+          ),
+        )
         // The rest wait a minute; they get no offers anyway.
         .limit(100)
         .for('no key update', { of: partners, skipLocked: true });

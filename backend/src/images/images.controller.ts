@@ -13,7 +13,11 @@ export class ImagesController {
   @Get(':id')
   @ForSignedIn()
   @Header('Cache-Control', 'no-store')
-  async read(@Caller() caller: PartnerCaller | StaffCaller, @IdParam() id: string, @Query({ schema: imageQuery }) { thumbnail }: z.output<typeof imageQuery>): Promise<StreamableFile> {
+  async read(
+    @Caller() caller: PartnerCaller | StaffCaller,
+    @IdParam() id: string,
+    @Query({ schema: imageQuery }) { thumbnail }: z.output<typeof imageQuery>,
+  ): Promise<StreamableFile> {
     const jpeg = await this.images.read(caller, id);
     return new StreamableFile(thumbnail ? await thumbnailOf(jpeg) : jpeg, { type: 'image/jpeg' });
   }

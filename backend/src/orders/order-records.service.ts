@@ -5,7 +5,14 @@ import { Clock } from '../common/clock.ts';
 import { only, type Tx } from '../database/database.ts';
 import { Realtime } from '../realtime/realtime.gateway.ts';
 import { partnerOrder, type Ride } from './order-views.ts';
-import { assignments, orderEvents, orderFlags, orders, type AssignmentRow, type OrderRow } from './orders.table.ts';
+import {
+  assignments,
+  orderEvents,
+  orderFlags,
+  orders,
+  type AssignmentRow,
+  type OrderRow,
+} from './orders.table.ts';
 
 /** Neither is set for the system or the seller. */
 export interface Actor {
@@ -30,23 +37,39 @@ export class OrderRecords {
     return { ...order, ...next };
   }
 
-  async saveRide(tx: Tx, ride: Ride, changes: { order?: Partial<OrderRow>; assignment?: Partial<AssignmentRow> }): Promise<Ride> {
+  async saveRide(
+    tx: Tx,
+    ride: Ride,
+    changes: { order?: Partial<OrderRow>; assignment?: Partial<AssignmentRow> },
+  ): Promise<Ride> {
     const order = await this.saveOrder(tx, ride.order, changes.order ?? {});
-    if (changes.assignment) await tx.update(assignments).set(changes.assignment).where(eq(assignments.id, ride.assignment.id));
+    if (changes.assignment)
+      await tx.update(assignments).set(changes.assignment).where(eq(assignments.id, ride.assignment.id));
     const saved = { order, assignment: { ...ride.assignment, ...changes.assignment } };
     this.realtime.toPartner(tx, ride.assignment.partnerId, 'order:update', partnerOrder(saved));
     return saved;
   }
 
   /** Adds to the order's timeline and gives the event's id. */
-  async log(tx: Tx, orderId: string, kind: OrderEventKind, actor: Actor, detail: OrderEventDetail = {}, occurredAt?: Date): Promise<string> {
+  async log(
+    tx: Tx,
+    orderId: string,
+    kind: OrderEventKind,
+    actor: Actor,
+    detail: OrderEventDetail = {},
+    occurredAt?: Date,
+  ): Promise<string> {
     const receivedAt = this.clock.now();
     const event = { orderId, kind, ...actor, detail, occurredAt: occurredAt ?? receivedAt, receivedAt };
     return String(only(await tx.insert(orderEvents).values(event).returning({ id: orderEvents.id })).id);
   }
 
   /** A flag of the same kind that is still open is brought up to date instead. */
-  async flag(tx: Tx, { orderId, partnerId }: { orderId: string; partnerId: string }, flag: Flag): Promise<void> {
+  async flag(
+    tx: Tx,
+    { orderId, partnerId }: { orderId: string; partnerId: string },
+    flag: Flag,
+  ): Promise<void> {
     this.realtime.toStaff(tx, 'orders', 'attention');
     await tx
       .insert(orderFlags)

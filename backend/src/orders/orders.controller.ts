@@ -16,7 +16,10 @@ export class OrdersController {
   ) {}
 
   @Get()
-  history(@Caller() partner: PartnerCaller, @Query({ schema: ordersQuery }) query: z.output<typeof ordersQuery>) {
+  history(
+    @Caller() partner: PartnerCaller,
+    @Query({ schema: ordersQuery }) query: z.output<typeof ordersQuery>,
+  ) {
     return this.orders.history(partner.id, query);
   }
 
@@ -28,19 +31,34 @@ export class OrdersController {
   @Post(':id/stage')
   @HttpCode(200)
   @ForPartner('queued')
-  stage(@Idempotent() attempt: Attempt, @Caller() partner: PartnerCaller, @IdParam() id: string, @Body({ schema: stageBody }) step: Step) {
+  stage(
+    @Idempotent() attempt: Attempt,
+    @Caller() partner: PartnerCaller,
+    @IdParam() id: string,
+    @Body({ schema: stageBody }) step: Step,
+  ) {
     return this.stages.take(attempt, partner.id, id, step);
   }
 
   @Post(':id/issues')
   @ForPartner('queued')
-  reportIssue(@Idempotent() attempt: Attempt, @Caller() partner: PartnerCaller, @IdParam() id: string, @Body({ schema: issueBody }) issue: z.output<typeof issueBody>) {
+  reportIssue(
+    @Idempotent() attempt: Attempt,
+    @Caller() partner: PartnerCaller,
+    @IdParam() id: string,
+    @Body({ schema: issueBody }) issue: z.output<typeof issueBody>,
+  ) {
     return this.orders.reportIssue(attempt, partner.id, id, issue);
   }
 
   @Post(':id/hand-back')
   @HttpCode(200)
-  handBack(@Idempotent() attempt: Attempt, @Caller() partner: PartnerCaller, @IdParam() id: string, @Body({ schema: handBackBody }) body: z.output<typeof handBackBody>) {
+  handBack(
+    @Idempotent() attempt: Attempt,
+    @Caller() partner: PartnerCaller,
+    @IdParam() id: string,
+    @Body({ schema: handBackBody }) body: z.output<typeof handBackBody>,
+  ) {
     return this.orders.handBack(attempt, partner.id, id, body.reason ?? null);
   }
 }

@@ -9,5 +9,10 @@ import { Stages } from './stages.service.ts';
 
 const services = [Endings, OrderCodes, OrderRecords, PartnerOrders, Stages];
 
-@Module({ imports: [EarningsModule], controllers: [OrdersController], providers: services, exports: services })
+@Module({
+  imports: [EarningsModule],
+  controllers: [OrdersController],
+  providers: services,
+  exports: services,
+})
 export class OrdersModule {}

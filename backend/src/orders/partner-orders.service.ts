@@ -37,8 +37,13 @@ export class PartnerOrders {
   async history(partnerId: string, { day, ...query }: z.output<typeof ordersQuery>): Promise<Page<Order>> {
     const { acceptedAt, id } = assignments;
     const pager = new Pager(query, acceptedAt, id, { size: 30 });
-    const onDay = day ? and(gte(acceptedAt, startOfIndiaDay(day)), lt(acceptedAt, startOfIndiaDay(shiftDay(day, 1)))) : undefined;
-    const rides = await selectRides(this.database.db, and(eq(assignments.partnerId, partnerId), onDay, pager.where))
+    const onDay = day
+      ? and(gte(acceptedAt, startOfIndiaDay(day)), lt(acceptedAt, startOfIndiaDay(shiftDay(day, 1))))
+      : undefined;
+    const rides = await selectRides(
+      this.database.db,
+      and(eq(assignments.partnerId, partnerId), onDay, pager.where),
+    )
       .orderBy(...pager.orderBy)
       .limit(pager.limit);
     return pager.page(rides, ({ assignment }) => [assignment.acceptedAt, assignment.id], partnerOrder);
@@ -50,7 +55,9 @@ export class PartnerOrders {
       sql`(select id from assignments where partner_id = ${partnerId} and ${condition} order by accepted_at desc limit 1)`;
     const wanted = [sql`ended_at is null`, sql`ended_at is not null`, sql`return_state = 'due'`].map(newest);
     const rides = await selectRides(this.database.db, sql`${assignments.id} in ${wanted}`);
-    const views = rides.sort((a, b) => +b.assignment.acceptedAt - +a.assignment.acceptedAt).map((ride) => ({ ...ride.assignment, view: partnerOrder(ride) }));
+    const views = rides
+      .sort((a, b) => +b.assignment.acceptedAt - +a.assignment.acceptedAt)
+      .map((ride) => ({ ...ride.assignment, view: partnerOrder(ride) }));
     return {
       activeOrder: views.find(({ endedAt }) => !endedAt)?.view ?? null,
       lastOrder: views.find(({ endedAt }) => endedAt)?.view ?? null,
@@ -59,7 +66,12 @@ export class PartnerOrders {
   }
 
   /** Taken for an ended order too, since a report may have waited in the phone's queue. */
-  async reportIssue(attempt: Attempt, partnerId: string, orderId: string, { reason, note = null }: z.output<typeof issueBody>): Promise<Order> {
+  async reportIssue(
+    attempt: Attempt,
+    partnerId: string,
+    orderId: string,
+    { reason, note = null }: z.output<typeof issueBody>,
+  ): Promise<Order> {
     await this.idempotency.once(attempt, async (tx) => {
       const { assignment } = await lockRide(tx, partnerId, orderId);
       await this.limits.spend(tx, ISSUE_REPORTS, partnerId);
@@ -70,7 +82,12 @@ export class PartnerOrders {
     return this.get(partnerId, orderId);
   }
 
-  async handBack(attempt: Attempt, partnerId: string, orderId: string, reason: string | null): Promise<Order> {
+  async handBack(
+    attempt: Attempt,
+    partnerId: string,
+    orderId: string,
+    reason: string | null,
+  ): Promise<Order> {
     await this.idempotency.once(attempt, async (tx) => {
       await this.endings.release(tx, await lockRide(tx, partnerId, orderId), { partnerId }, reason);
       return orderId;

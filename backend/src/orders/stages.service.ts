@@ -1,7 +1,14 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import type { OrderEventDetail } from '@partner/domain/contract/desk';
 import type { Order, Step } from '@partner/domain/contract/orders';
-import { checkArrival, needsCode, nextStage, stopOf, type CodeStage, type Stage } from '@partner/domain/rules/stages';
+import {
+  checkArrival,
+  needsCode,
+  nextStage,
+  stopOf,
+  type CodeStage,
+  type Stage,
+} from '@partner/domain/rules/stages';
 import { clockGap, DAY } from '@partner/domain/rules/time';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
@@ -23,7 +30,10 @@ const LATE_STEPS = { name: 'late-steps', max: 10, windowMs: 365 * DAY };
 /** The tap's time on the server's clock, kept between the step before and its arrival. */
 function stepTime({ assignment }: Ride, step: Step, now: Date): Date {
   if (!step.occurredAt) return now;
-  const previous = Math.max(assignment.acceptedAt.getTime(), ...Object.values(assignment.stageTimes).map(Date.parse));
+  const previous = Math.max(
+    assignment.acceptedAt.getTime(),
+    ...Object.values(assignment.stageTimes).map(Date.parse),
+  );
   const tapped = step.occurredAt.getTime() + clockGap(step.sentAt, now);
   return new Date(Math.min(Math.max(tapped, previous), now.getTime()));
 }
@@ -53,18 +63,34 @@ export class Stages {
     const { status, recordId } = await this.idempotency.outcomeOf(attempt, async (tx) => {
       const ride = await lockRide(tx, partnerId, orderId);
       const { outcome } = ride.assignment;
-      return outcome && outcome !== 'delivered' ? this.keepLateStep(tx, ride, step, arrivedAt) : this.judge(tx, ride, step, arrivedAt);
+      return outcome && outcome !== 'delivered'
+        ? this.keepLateStep(tx, ride, step, arrivedAt)
+        : this.judge(tx, ride, step, arrivedAt);
     });
     const { db } = this.database;
     await recordContact(db, partnerId, arrivedAt);
     if (status === HttpStatus.OK) return partnerOrder(await rideOf(db, partnerId, orderId));
     if (status === HttpStatus.CONFLICT) throw new Refusal('wrong_stage');
-    const { detail } = only(await db.select().from(orderEvents).where(eq(orderEvents.id, Number(recordId))));
-    throw new Refusal(status === HttpStatus.LOCKED ? 'locked' : 'wrong_code', { attemptsLeft: detail.attemptsLeft });
+    const { detail } = only(
+      await db
+        .select()
+        .from(orderEvents)
+        .where(eq(orderEvents.id, Number(recordId))),
+    );
+    throw new Refusal(status === HttpStatus.LOCKED ? 'locked' : 'wrong_code', {
+      attemptsLeft: detail.attemptsLeft,
+    });
   }
 
   /** Moves a locked ride on to its next stage. A delivery is paid in the same transaction. */
-  async advance(tx: Tx, ride: Ride, stage: Stage, actor: Actor, detail: OrderEventDetail, at: Date): Promise<string> {
+  async advance(
+    tx: Tx,
+    ride: Ride,
+    stage: Stage,
+    actor: Actor,
+    detail: OrderEventDetail,
+    at: Date,
+  ): Promise<string> {
     const { order, assignment } = ride;
     const moved = { status: stage, wrongTries: 0 };
     const stageTimes = { ...assignment.stageTimes, [stage]: at.toISOString() };
@@ -80,7 +106,15 @@ export class Stages {
       assignment: { stageTimes, outcome: 'delivered', endedAt, earned: amount, earnedM: order.tripM },
     });
     const source = `delivery:${order.id}`;
-    await this.ledger.post(tx, { partnerId, type: 'delivery', amount, source, completesDelivery: true, orderId: order.id, orderCode: orderCode(order) });
+    await this.ledger.post(tx, {
+      partnerId,
+      type: 'delivery',
+      amount,
+      source,
+      completesDelivery: true,
+      orderId: order.id,
+      orderCode: orderCode(order),
+    });
     await this.events.emitSerial('deliveryConfirmed', { tx, partnerId, orderId: order.id, tappedAt: at });
     return this.records.log(tx, order.id, stage, actor, { ...detail, amount }, at);
   }
@@ -105,15 +139,25 @@ export class Stages {
   }
 
   private codeMatches({ order, assignment }: Ride, stage: CodeStage, { code }: Step): boolean {
-    const hash = stage === 'delivered' ? order.deliveryOtpHash : (assignment.pickupCodeHash ?? order.pickupCodeHash);
+    const hash =
+      stage === 'delivered' ? order.deliveryOtpHash : (assignment.pickupCodeHash ?? order.pickupCodeHash);
     return this.codes.matches(order.id, stage, code ?? '', hash);
   }
 
   private async spendTry(tx: Tx, ride: Ride, stage: CodeStage, at: Date): Promise<Outcome> {
-    const { order, assignment } = await this.records.saveRide(tx, ride, { order: { wrongTries: ride.order.wrongTries + 1 } });
+    const { order, assignment } = await this.records.saveRide(tx, ride, {
+      order: { wrongTries: ride.order.wrongTries + 1 },
+    });
     const left = attemptsLeft(order) ?? 0;
     const actor = { partnerId: assignment.partnerId };
-    const recordId = await this.records.log(tx, order.id, 'wrong_code', actor, { stage, attemptsLeft: left }, at);
+    const recordId = await this.records.log(
+      tx,
+      order.id,
+      'wrong_code',
+      actor,
+      { stage, attemptsLeft: left },
+      at,
+    );
     if (left > 0) return { status: HttpStatus.UNPROCESSABLE_ENTITY, recordId };
     await this.records.log(tx, order.id, 'locked', {}, { stage });
     return { status: HttpStatus.LOCKED, recordId };
@@ -130,9 +174,19 @@ export class Stages {
     });
     const codeMatched = needsCode(stage) ? this.codeMatches(ride, stage, step) : undefined;
     const detail = { stage, overrideReason, codeMatched, distanceM: measure(ride, step, now).distanceM };
-    const recordId = await this.records.log(tx, order.id, 'late_step', { partnerId: assignment.partnerId }, detail, stepTime(ride, step, now));
+    const recordId = await this.records.log(
+      tx,
+      order.id,
+      'late_step',
+      { partnerId: assignment.partnerId },
+      detail,
+      stepTime(ride, step, now),
+    );
     const worth = stage === 'at_drop' || stage === 'delivered' ? paySum(order).payout : order.basePay;
-    await this.records.flag(tx, assignment, { kind: 'pay_review', proposedAmount: Math.max(worth - assignment.earned, 0) || null });
+    await this.records.flag(tx, assignment, {
+      kind: 'pay_review',
+      proposedAmount: Math.max(worth - assignment.earned, 0) || null,
+    });
     return { status: HttpStatus.CONFLICT, recordId };
   }
 }

@@ -18,12 +18,28 @@ const ago = (ms) => new Date(Date.now() - ms).toISOString();
 
 test('a delivery pays its sum once, and the customer’s details go when it ends', async () => {
   const { rider, order } = await rideAt('at_drop', { note: 'Ring twice' });
-  expect((await rider.state()).activeOrder).toMatchObject({ customerName: 'Sample Customer', note: 'Ring twice', dropLat: DROP.lat, attemptsLeft: 3 });
+  expect((await rider.state()).activeOrder).toMatchObject({
+    customerName: 'Sample Customer',
+    note: 'Ring twice',
+    dropLat: DROP.lat,
+    attemptsLeft: 3,
+  });
 
   const { body } = await rider.step(order, 'delivered');
-  expect(body).toMatchObject({ status: 'delivered', earned: 5700, customerName: null, customerPhone: null, dropAddress: null, note: null, dropLat: 25.04 });
+  expect(body).toMatchObject({
+    status: 'delivered',
+    earned: 5700,
+    customerName: null,
+    customerPhone: null,
+    dropAddress: null,
+    note: null,
+    dropLat: 25.04,
+  });
   expect(await rider.state()).toMatchObject({ activeOrder: null, lastOrder: { id: order.id } });
-  expect(await rider.get('/earnings')).toMatchObject({ balance: 5700, entries: [{ amount: 5700, type: 'delivery', orderId: order.id }] });
+  expect(await rider.get('/earnings')).toMatchObject({
+    balance: 5700,
+    entries: [{ amount: 5700, type: 'delivery', orderId: order.id }],
+  });
 });
 
 test('every stage but the next is refused and pays nothing', async () => {
@@ -41,10 +57,17 @@ test('every stage but the next is refused and pays nothing', async () => {
 
 test('200 m passes, 201 m does not, and an override is logged with its distance', async () => {
   const { rider, order } = await rideAt('accepted');
-  expect((await rider.step(order, 'at_pickup', from(north(PICKUP, 201)))).body).toMatchObject({ code: 'too_far', distanceM: 201 });
-  expect((await rider.step(order, 'at_pickup', { ...from(north(PICKUP, 200)), overrideReason: 'no_gps' })).status).toBe(200);
+  expect((await rider.step(order, 'at_pickup', from(north(PICKUP, 201)))).body).toMatchObject({
+    code: 'too_far',
+    distanceM: 201,
+  });
+  expect(
+    (await rider.step(order, 'at_pickup', { ...from(north(PICKUP, 200)), overrideReason: 'no_gps' })).status,
+  ).toBe(200);
   await rider.step(order, 'picked_up');
-  expect((await rider.step(order, 'at_drop', { ...from(north(DROP, 900)), overrideReason: 'wrong_pin' })).status).toBe(200);
+  expect(
+    (await rider.step(order, 'at_drop', { ...from(north(DROP, 900)), overrideReason: 'wrong_pin' })).status,
+  ).toBe(200);
 
   const overrides = (await service.admin.order(order)).events.filter((event) => event.overrideReason);
   expect(overrides).toMatchObject([{ kind: 'at_drop', overrideReason: 'wrong_pin', distanceM: 900 }]);
@@ -56,16 +79,23 @@ test.each([
   ['a fix good to 101 m', from(PICKUP, { accuracyM: 101 })],
 ])('%s needs an override', async (_, changes) => {
   const { rider, order } = await rideAt('accepted');
-  expect((await rider.step(order, 'at_pickup', changes)).body).toMatchObject({ code: 'too_far', distanceM: null });
+  expect((await rider.step(order, 'at_pickup', changes)).body).toMatchObject({
+    code: 'too_far',
+    distanceM: null,
+  });
 });
 
 test('a queued step keeps its tap time on a wrong phone clock, between the step before and its arrival', async () => {
   const { rider, order } = await rideAt('accepted');
   service.clock.advance(10 * MINUTE);
   const queued = (phoneAgoMs) => ({ occurredAt: ago(phoneAgoMs), sentAt: ago(0) });
-  const timeOf = async (stage, changes) => Date.parse((await rider.step(order, stage, changes)).body.timestamps[stage]);
+  const timeOf = async (stage, changes) =>
+    Date.parse((await rider.step(order, stage, changes)).body.timestamps[stage]);
 
-  const arrived = await timeOf('at_pickup', { ...queued(6 * MINUTE), ...from(PICKUP, { recordedAt: ago(6 * MINUTE + 5 * SECOND) }) });
+  const arrived = await timeOf('at_pickup', {
+    ...queued(6 * MINUTE),
+    ...from(PICKUP, { recordedAt: ago(6 * MINUTE + 5 * SECOND) }),
+  });
   expect(Math.round((service.clock.now().getTime() - arrived) / MINUTE)).toBe(6);
   expect(await timeOf('picked_up', queued(60 * MINUTE))).toBe(arrived);
   expect(await timeOf('at_drop', queued(-60 * MINUTE))).toBeLessThanOrEqual(service.clock.now().getTime());
@@ -86,7 +116,8 @@ test('the third wrong OTP locks the step, through a restart and a new sign-in', 
 test('the fifth wrong pickup code locks, and earlier slips cost no OTP tries', async () => {
   const { rider, order } = await rideAt('at_pickup');
   const statuses = [];
-  for (let tries = 0; tries < 5; tries++) statuses.push((await rider.step(order, 'picked_up', { code: wrongCode(order.pickupCode) })).status);
+  for (let tries = 0; tries < 5; tries++)
+    statuses.push((await rider.step(order, 'picked_up', { code: wrongCode(order.pickupCode) })).status);
   expect(statuses).toEqual([422, 422, 422, 422, 423]);
 
   const { pickupCode } = await service.admin.act(order, 'unlock');
@@ -102,7 +133,10 @@ test('a replay or a malformed code spends no try, and Bengali digits are read', 
   await guess('second');
   expect((await guess('first')).body.attemptsLeft).toBe(2);
   for (const code of ['12', 'abcd', '12345', '', undefined]) {
-    expect(await rider.step(order, 'delivered', { code })).toMatchObject({ status: 400, body: { fields: { code: expect.any(String) } } });
+    expect(await rider.step(order, 'delivered', { code })).toMatchObject({
+      status: 400,
+      body: { fields: { code: expect.any(String) } },
+    });
   }
   const code = [...order.deliveryOtp].map((digit) => '০১২৩৪৫৬৭৮৯'[digit]).join(' ');
   expect((await rider.step(order, 'delivered', { code }, { key: 'right' })).status).toBe(200);

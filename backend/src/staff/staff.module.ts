@@ -3,5 +3,9 @@ import { AuditController } from './audit.controller.ts';
 import { Audit } from './audit.service.ts';
 import { StaffAccounts } from './staff-accounts.service.ts';
 
-@Module({ controllers: [AuditController], providers: [Audit, StaffAccounts], exports: [Audit, StaffAccounts] })
+@Module({
+  controllers: [AuditController],
+  providers: [Audit, StaffAccounts],
+  exports: [Audit, StaffAccounts],
+})
 export class StaffModule {}

@@ -67,7 +67,10 @@ export class PublicPages {
       dropArea,
       timestamps,
       status: order.status,
-      partner: showPartner && partner ? { name: partner.name, vehicleType: partner.vehicleType, vehicleNumber: partner.vehicleNumber } : null,
+      partner:
+        showPartner && partner
+          ? { name: partner.name, vehicleType: partner.vehicleType, vehicleNumber: partner.vehicleNumber }
+          : null,
       serverTime: this.clock.now().toISOString(),
     };
   }

@@ -12,14 +12,28 @@ export function positionView(row: PositionRow | null | undefined): Position | nu
 }
 
 export async function recordContact(db: Db, partnerId: string, contactAt: Date): Promise<void> {
-  await db.insert(positions).values({ partnerId, contactAt }).onConflictDoUpdate({ target: positions.partnerId, set: { contactAt } });
+  await db
+    .insert(positions)
+    .values({ partnerId, contactAt })
+    .onConflictDoUpdate({ target: positions.partnerId, set: { contactAt } });
 }
 
-export async function fixesOf(db: Db, ride: { orderId: string; partnerId: string }, from: Date, to: Date): Promise<Fix[]> {
+export async function fixesOf(
+  db: Db,
+  ride: { orderId: string; partnerId: string },
+  from: Date,
+  to: Date,
+): Promise<Fix[]> {
   const rows = await db
     .select({ lat: pings.lat, lng: pings.lng, accuracyM: pings.accuracyM, at: pings.recordedAt })
     .from(pings)
-    .where(and(eq(pings.orderId, ride.orderId), eq(pings.partnerId, ride.partnerId), between(pings.recordedAt, from, to)))
+    .where(
+      and(
+        eq(pings.orderId, ride.orderId),
+        eq(pings.partnerId, ride.partnerId),
+        between(pings.recordedAt, from, to),
+      ),
+    )
     .orderBy(pings.recordedAt);
   return rows.map((row) => ({ ...row, at: row.at.getTime() }));
 }

@@ -40,20 +40,30 @@ export function CodeStep({ sent, resending, onResend, onBack }: CodeStepProps) {
   const verify = useMutation({
     mutationFn: (typed: string) => session.verifyCode(sent.phone, typed),
     onMutate: hideToast,
-    onError: (error, typed): void => (isRefusal(error) ? setCode('') : showError(error, () => verify.mutate(typed))),
+    onError: (error, typed): void =>
+      isRefusal(error) ? setCode('') : showError(error, () => verify.mutate(typed)),
   });
   const submit = () => code.length === CODE_LENGTH && verify.mutate(code);
   const refusal = isRefusal(verify.error) && code === '' ? verify.error : null;
 
   const explain = (error: ApiError) => {
     if (error.attemptsLeft === undefined) return wording.error(error);
-    return error.attemptsLeft > 0 ? t('signIn.triesLeft', { count: error.attemptsLeft }) : t('signIn.noTriesLeft');
+    return error.attemptsLeft > 0
+      ? t('signIn.triesLeft', { count: error.attemptsLeft })
+      : t('signIn.noTriesLeft');
   };
 
   return (
     <Screen
       header={<Header title={t('signIn.codeTitle')} onBack={onBack} />}
-      action={<Button label={t('signIn.verify')} onPress={submit} busy={verify.isPending} disabled={code.length < CODE_LENGTH} />}
+      action={
+        <Button
+          label={t('signIn.verify')}
+          onPress={submit}
+          busy={verify.isPending}
+          disabled={code.length < CODE_LENGTH}
+        />
+      }
     >
       <Logo size={64} />
       <Text muted centered>

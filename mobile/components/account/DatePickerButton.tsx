@@ -44,7 +44,11 @@ export function DatePickerButton({ text, onPick }: DatePickerButtonProps) {
         onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setSheetOpen(true))}
       />
       {sheetOpen && (
-        <Sheet title={t('details.dob')} onClose={() => setSheetOpen(false)} action={<Button label={t('common:done')} onPress={done} />}>
+        <Sheet
+          title={t('details.dob')}
+          onClose={() => setSheetOpen(false)}
+          action={<Button label={t('common:done')} onPress={done} />}
+        >
           <DateTimePicker {...picker} themeVariant="light" />
         </Sheet>
       )}

@@ -22,7 +22,12 @@ export function DatePickerButton({ text, onPick }: DatePickerButtonProps) {
         onChange={({ target }) => target.value && onPick(target.value)}
         style={{ position: 'absolute', inset: 0, width: 0, padding: 0, border: 0, opacity: 0 }}
       />
-      <IconButton icon="calendar-outline" color={colors.action} label={t('details.pickDate')} onPress={() => input.current?.showPicker()} />
+      <IconButton
+        icon="calendar-outline"
+        color={colors.action}
+        label={t('details.pickDate')}
+        onPress={() => input.current?.showPicker()}
+      />
     </View>
   );
 }

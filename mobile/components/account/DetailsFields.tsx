@@ -19,7 +19,8 @@ export function DetailsFields({ form: { control, setValue } }: { form: UseFormRe
   const { t } = useTranslation('account');
   const { clock } = useServices();
   const [dob, vehicleType] = useWatch({ control, name: ['dob', 'vehicleType'] });
-  const pickDate = (day: string) => setValue('dob', formatBirthDate(day), { shouldDirty: true, shouldValidate: true });
+  const pickDate = (day: string) =>
+    setValue('dob', formatBirthDate(day), { shouldDirty: true, shouldValidate: true });
 
   return (
     <>

@@ -82,11 +82,19 @@ export function DocumentCard({ document }: { document: PartnerDocument }) {
           tone="bad"
           title={t('documents.notSent')}
           text={wording.error(upload.error)}
-          action={isRefusal(upload.error) ? undefined : { label: t('common:retry'), onPress: () => upload.mutate(upload.variables) }}
+          action={
+            isRefusal(upload.error)
+              ? undefined
+              : { label: t('common:retry'), onPress: () => upload.mutate(upload.variables) }
+          }
         />
       )}
       {state === 'rejected' && !upload.isPending && (
-        <Notice tone="bad" text={rejectReason ?? ''} action={{ label: t('documents.retake'), onPress: () => setOpen(true) }} />
+        <Notice
+          tone="bad"
+          text={rejectReason ?? ''}
+          action={{ label: t('documents.retake'), onPress: () => setOpen(true) }}
+        />
       )}
       {open && (
         <PhotoSheet
@@ -99,7 +107,13 @@ export function DocumentCard({ document }: { document: PartnerDocument }) {
         >
           {approved && <Notice text={t('documents.backToReview')} />}
           {photo && (
-            <Image source={ownCopy ?? fullSize} cachePolicy="memory" contentFit="contain" accessibilityLabel={name} style={styles.preview} />
+            <Image
+              source={ownCopy ?? fullSize}
+              cachePolicy="memory"
+              contentFit="contain"
+              accessibilityLabel={name}
+              style={styles.preview}
+            />
           )}
         </PhotoSheet>
       )}

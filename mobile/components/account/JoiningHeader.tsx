@@ -24,7 +24,11 @@ export function JoiningHeader({ title }: { title: string }) {
             label={unread ? t('common:unread', { tab: support, count: unread }) : support}
             onPress={() => navigation.navigate('SupportChat')}
           />
-          <IconButton icon="settings-outline" label={t('settings')} onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </Row>
       }
     />

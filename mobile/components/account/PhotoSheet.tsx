@@ -47,10 +47,16 @@ export function PhotoSheet({ title, text, purpose, selfie, onPhoto, onClose, chi
       }
     >
       {picker.error && (
-        <Notice tone="bad" text={picker.error instanceof ApiError ? wording.error(picker.error) : t('photo.failed')} />
+        <Notice
+          tone="bad"
+          text={picker.error instanceof ApiError ? wording.error(picker.error) : t('photo.failed')}
+        />
       )}
       {picker.data?.status === 'camera_denied' && (
-        <Notice text={t('photo.cameraDenied')} action={{ label: t('photo.openSettings'), onPress: openSettings }} />
+        <Notice
+          text={t('photo.cameraDenied')}
+          action={{ label: t('photo.openSettings'), onPress: openSettings }}
+        />
       )}
       {children}
     </Sheet>

@@ -21,7 +21,15 @@ export function VehicleIcon({ type, color }: { type: VehicleType; color: string 
   const { wheel, lines, body } = DRAWINGS[type];
   return (
     <View aria-hidden>
-      <Svg width={48} height={33} fill="none" stroke={color} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
+      <Svg
+        width={48}
+        height={33}
+        fill="none"
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
         <Circle cx={10} cy={31 - wheel} r={wheel} />
         <Circle cx={38} cy={31 - wheel} r={wheel} />
         <Path d={lines} />

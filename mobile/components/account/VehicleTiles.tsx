@@ -11,7 +11,11 @@ import { VehicleIcon } from './VehicleIcon';
 
 export function VehicleTiles({ control }: { control: Control<DetailsValues> }) {
   const { t } = useTranslation(['account', 'common']);
-  const { field, fieldState } = useController({ control, name: 'vehicleType', rules: { required: 'required' } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'vehicleType',
+    rules: { required: 'required' },
+  });
   return (
     <View style={styles.field}>
       <Text variant="small" weight="semibold">
@@ -22,7 +26,13 @@ export function VehicleTiles({ control }: { control: Control<DetailsValues> }) {
           const chosen = field.value === type;
           const color = chosen ? colors.action : colors.text;
           return (
-            <Tappable key={type} role="radio" aria-checked={chosen} onPress={() => field.onChange(type)} style={[styles.tile, chosen && styles.chosen]}>
+            <Tappable
+              key={type}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => field.onChange(type)}
+              style={[styles.tile, chosen && styles.chosen]}
+            >
               <VehicleIcon type={type} color={color} />
               <Text variant="small" weight="semibold" color={color}>
                 {t(`common:vehicle.${type}`)}

@@ -37,7 +37,8 @@ export const account = {
     pincode: 'Home PIN code',
     pincodeHint: 'It must be in Malda district.',
     reviewTitle: 'The office must check this',
-    reviewText: 'After a new name, birth date or vehicle, you get no new orders until the office approves you again.',
+    reviewText:
+      'After a new name, birth date or vehicle, you get no new orders until the office approves you again.',
     reviewConfirm: 'Save and send for review',
     discardTitle: 'Leave without saving?',
     keepEditing: 'Keep editing',
@@ -63,7 +64,8 @@ export const account = {
       id_proof: 'A voter card, a PAN card, or an Aadhaar card with its first 8 digits hidden.',
       licence: 'The side with your photo and the expiry date.',
       selfie: 'Your face in good light, with no helmet or sunglasses.',
-      bank_proof: 'The first page of your passbook, a cancelled cheque, or a screenshot of your UPI ID with your name.',
+      bank_proof:
+        'The first page of your passbook, a cancelled cheque, or a screenshot of your UPI ID with your name.',
     },
     state: {
       missing: 'Missing',

@@ -36,7 +36,9 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>) {
   }, [saved, navigation]);
 
   const saveOrAsk = whenValid((values) =>
-    partner.status === 'approved' && documentsToRecheck(partner, cleaned(values)).length > 0 ? setConfirming(true) : save(),
+    partner.status === 'approved' && documentsToRecheck(partner, cleaned(values)).length > 0
+      ? setConfirming(true)
+      : save(),
   );
   const confirm = () => {
     setConfirming(false);

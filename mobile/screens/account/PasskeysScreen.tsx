@@ -23,7 +23,9 @@ export function PasskeysScreen() {
     <Screen
       flush
       header={<Header title={t('passkeys.title')} />}
-      action={<Button icon="finger-print" label={t('passkeys.add')} onPress={add.mutate} busy={add.isPending} />}
+      action={
+        <Button icon="finger-print" label={t('passkeys.add')} onPress={add.mutate} busy={add.isPending} />
+      }
     >
       <QueryView
         flush
@@ -38,9 +40,18 @@ export function PasskeysScreen() {
               icon="key-outline"
               title={deviceName ?? t('passkeys.unnamed')}
               subtitle={
-                lastUsedAt ? t('passkeys.used', { time: format.moment(lastUsedAt) }) : t('passkeys.added', { time: format.moment(createdAt) })
+                lastUsedAt
+                  ? t('passkeys.used', { time: format.moment(lastUsedAt) })
+                  : t('passkeys.added', { time: format.moment(createdAt) })
               }
-              right={<IconButton icon="trash-outline" color={colors.danger} label={t('passkeys.remove')} onPress={() => setRemoving(id)} />}
+              right={
+                <IconButton
+                  icon="trash-outline"
+                  color={colors.danger}
+                  label={t('passkeys.remove')}
+                  onPress={() => setRemoving(id)}
+                />
+              }
             />
           ))
         }
@@ -54,7 +65,12 @@ export function PasskeysScreen() {
           onClose={close}
           action={
             <>
-              <Button kind="danger" label={t('passkeys.remove')} busy={remove.isPending} onPress={() => remove.mutate(removing, { onSettled: close })} />
+              <Button
+                kind="danger"
+                label={t('passkeys.remove')}
+                busy={remove.isPending}
+                onPress={() => remove.mutate(removing, { onSettled: close })}
+              />
               <Button kind="quiet" label={t('common:cancel')} onPress={close} />
             </>
           }

@@ -46,7 +46,9 @@ export function VerificationStatusScreen() {
           {t(`status.${status}.text`)}
         </Text>
       </View>
-      {statusReason && !shownAtDocument ? <Notice tone="bad" text={t('status.reason', { reason: statusReason })} /> : null}
+      {statusReason && !shownAtDocument ? (
+        <Notice tone="bad" text={t('status.reason', { reason: statusReason })} />
+      ) : null}
       <DocumentList query={documents} />
       <SoftButton kind="link" label={t('details.edit')} onPress={() => navigation.navigate('EditDetails')} />
     </Screen>

@@ -1,6 +1,7 @@
 import type { RefusalCode } from '@partner/domain/refusals/catalog';
 
-const ascii = (bytes: Uint8Array, from: number, to?: number) => String.fromCharCode(...bytes.subarray(from, to));
+const ascii = (bytes: Uint8Array, from: number, to?: number) =>
+  String.fromCharCode(...bytes.subarray(from, to));
 
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;

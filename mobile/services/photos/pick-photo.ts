@@ -16,7 +16,8 @@ export type Picked = { status: 'picked'; uri: string } | { status: 'cancelled' |
 const OPEN_PICKER = 'photo-picker-purpose';
 
 export async function pickPhoto(source: PhotoSource, purpose: string): Promise<Picked> {
-  if (source !== 'gallery' && !(await requestCameraPermissionsAsync()).granted) return { status: 'camera_denied' };
+  if (source !== 'gallery' && !(await requestCameraPermissionsAsync()).granted)
+    return { status: 'camera_denied' };
   await AsyncStorage.setItem(OPEN_PICKER, purpose);
   const cameraType = source === 'front_camera' ? CameraType.front : CameraType.back;
   const picker = source === 'gallery' ? launchImageLibraryAsync() : launchCameraAsync({ cameraType });
