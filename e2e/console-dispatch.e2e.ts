@@ -182,7 +182,7 @@ test('the board follows orders by status, finds one, and shows markup as text', 
   await rows.getByRole('link').click();
   await expect(card(page, 'Offers')).toContainText('No offers made');
   await expectReadable(page);
-  await press(page, 'Menu');
+  await page.getByRole('button', { name: /^Menu/ }).click();
   await page.getByRole('link', { name: 'Needs attention' }).click();
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
 });

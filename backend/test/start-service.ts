@@ -34,7 +34,7 @@ class MovableClock extends Clock {
 export async function startService({ config: changes = {}, jobs = false, clock = new MovableClock() } = {}) {
   const database = await openTestDatabase();
   const config = {
-    mode: 'demo',
+    mode: 'demo' as const,
     samples: false,
     secret: randomBytes(32),
     publicUrl: null,
@@ -43,7 +43,7 @@ export async function startService({ config: changes = {}, jobs = false, clock =
     passkeys: null,
     ...changes,
   };
-  const clients = [];
+  const clients: Client[] = [];
   let phones = 9832100000;
 
   async function listen(port) {
@@ -70,7 +70,7 @@ export async function startService({ config: changes = {}, jobs = false, clock =
     clock,
     database,
     db: database.db,
-    admin: null as Staff,
+    admin: new Staff(url),
     nobody: new Client(url),
 
     run: (job) => service.app.get(Scheduler).run(job),
@@ -90,7 +90,7 @@ export async function startService({ config: changes = {}, jobs = false, clock =
         vehicleType: 'bicycle',
         pincode: '732101',
         status: 'approved',
-      };
+      } as const;
       const tokens = await database.transaction(async (tx) => {
         const { id } = await service.app.get(Partners).findOrCreate(tx, phone);
         await service.app.get(Partners).update(tx, id, { ...profile, ...details });

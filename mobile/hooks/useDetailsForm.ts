@@ -3,13 +3,13 @@ import type { VehicleType } from '@partner/domain/rules/partners';
 import { formatBirthDate, formatVehicleNumber } from '@partner/domain/rules/registration';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showFormError } from '@/components/ui/form-errors';
-import { hideToast, showToast } from '@/components/ui/toast';
+import { hideToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 import { DOCUMENTS_KEY } from './useDocuments';
-import { useWording } from './useWording';
+import { useSayFirstError } from './useSayFirstError';
 
 /** As typed. The server cleans each with the same rule that the form checks it by. */
 export interface DetailsValues {
@@ -35,7 +35,9 @@ const valuesOf = (partner: Partner): DetailsValues => ({
 
 export function useDetailsForm(partner: Partner, onSaved?: () => void) {
   const { t } = useTranslation('account');
-  const wording = useWording();
+  const sayFirstError = useSayFirstError(
+    Object.fromEntries(FIELDS.map((name) => [name, t(`details.${name}`)])),
+  );
   const { api, session } = useServices();
   const queryClient = useQueryClient();
   const firstTime = partner.name === null;
@@ -49,12 +51,6 @@ export function useDetailsForm(partner: Partner, onSaved?: () => void) {
       callback: ({ values }) => void queryClient.setQueryData(DRAFT_KEY, { ...values }),
     });
   }, [firstTime, form, queryClient]);
-
-  /** The error under a field may lie below the fold or behind the keyboard, so the first is said at the top too. */
-  function sayFirstError(errors: FieldErrors<DetailsValues>) {
-    const name = FIELDS.find((field) => errors[field]);
-    if (name) showToast(`${t(`details.${name}`)}: ${wording.cause(errors[name]?.message)}`);
-  }
 
   const whenValid = (work: (values: DetailsValues) => unknown) => form.handleSubmit(work, sayFirstError);
 

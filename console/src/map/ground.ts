@@ -8,6 +8,8 @@ import type { Line } from './scene';
 
 const SKETCH = 'sketch';
 const LETTER_WIDTH = 7;
+/** A name sits under its place, clear of the dot of a partner who waits there. */
+const NAME_DROP = 16;
 
 const outline = SERVICE_AREA.map(([lng, lat]) => L.latLng(lat, lng));
 
@@ -53,14 +55,14 @@ export function placeNames(
   const paths = lines.map(({ points }) => points.map((point) => map.latLngToContainerPoint(point)));
   return PLACES.flatMap((place) => {
     const name = language === 'bn' ? place.bengali : place.name;
-    const centre = map.latLngToContainerPoint(place);
+    const centre = map.latLngToContainerPoint(place).add([0, NAME_DROP]);
     const half = L.point((name.length * LETTER_WIDTH) / 2 + 8, 14);
     const box = L.bounds(centre.subtract(half), centre.add(half));
     if (!view.contains(box) || taken.some((other) => other.overlaps(box))) return [];
     if (paths.some((path) => crosses(path, box))) return [];
     taken.push(box);
     const html = textElement(name, 'absolute -translate-1/2 whitespace-nowrap text-muted');
-    const icon = L.divIcon({ html, className: '', iconSize: [0, 0] });
+    const icon = L.divIcon({ html, className: '', iconSize: [0, 0], iconAnchor: [0, -NAME_DROP] });
     return L.marker(place, { icon, pane: SKETCH, interactive: false, keyboard: false });
   });
 }

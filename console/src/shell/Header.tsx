@@ -55,7 +55,8 @@ export function Header({ connection, onMenu }: { connection: Connection; onMenu:
   const waiting = useAlertCount();
   return (
     <header className="sticky top-0 z-20 flex h-16 items-center gap-2 border-b bg-white px-4 sm:gap-3 sm:px-6">
-      <Button small icon={menuOutline} aria-label="Menu" onClick={onMenu} className="xl:hidden">
+      <Button small icon={menuOutline} onClick={onMenu} className="xl:hidden">
+        <span className="sr-only">Menu</span>
         <CountBadge count={waiting} />
       </Button>
       <div role="status" className="grow">
