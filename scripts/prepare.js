@@ -21,7 +21,7 @@ const STAMPS = 'dist/.stamps';
 const SHARED_SOURCES = ['package-lock.json', 'tsconfig.base.json', 'scripts/prepare.js', 'domain'];
 const NOT_A_SOURCE =
   /^(\..*|node_modules|out|android|ios|.*-env\.d\.ts|.*\.tsbuildinfo|.*\.(spec|test)\.tsx?)$/;
-const COMPRESSIBLE = /\.(html|js|css|json|txt|svg|ttf)$/;
+const COMPRESSIBLE = /\.(html|js|css|json|txt|svg|ttf|wav|ico)$/;
 const QUIET_TOOLS = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
