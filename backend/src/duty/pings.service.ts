@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ping, type PingsAnswer, type pingsBody } from '@partner/domain/contract/duty';
 import { isGoodAccuracy } from '@partner/domain/rules/pings';
-import { clockGap, DAY, HOUR, SECOND } from '@partner/domain/rules/time';
+import { clockGap, DAY, HOUR, MINUTE, SECOND } from '@partner/domain/rules/time';
 import { lt } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { PartnerCaller } from '../common/access.ts';
@@ -24,6 +24,8 @@ const GROUP_ROWS = 100;
 /** A fix this little ahead is clock noise and counts as taken now. */
 const FUTURE_SLACK_MS = 5 * SECOND;
 const OLDEST_MS = 365 * DAY;
+/** For one partner in one process: three full queues. It is counted in memory, since this route is the busiest. */
+const PINGS_A_MINUTE = 30_000;
 
 /** Rounded, because a `real` column refuses a value as tiny as 1e-60 and would fail the whole group. */
 const toHundredths = (value: number) => Math.round(value * 100) / 100;
@@ -50,6 +52,7 @@ function goodPings(batch: unknown[], gap: number, now: number): GoodPing[] {
 @Injectable()
 export class Pings {
   private readonly commits: GroupCommit<Heartbeat, HeartbeatResult>;
+  private window = { endsAt: 0, sent: new Map<string, number>() };
 
   constructor(
     private readonly database: Database,
@@ -73,6 +76,7 @@ export class Pings {
 
   async receive(partner: PartnerCaller, body: z.output<typeof pingsBody>): Promise<PingsAnswer> {
     const now = this.clock.now();
+    this.countAgainstLimit(partner.id, body.pings.length || 1, now.getTime());
     const good = goodPings(body.pings, clockGap(body.sentAt, now), now.getTime());
     const result = await this.commits.add({ session: partner.sessionId, pings: good });
     if (!result) throw new Refusal('unauthorized');
@@ -98,5 +102,13 @@ export class Pings {
       online,
       serverTime: this.clock.now().toISOString(),
     };
+  }
+
+  private countAgainstLimit(partnerId: string, count: number, now: number): void {
+    if (now >= this.window.endsAt) this.window = { endsAt: now + MINUTE, sent: new Map() };
+    const sent = (this.window.sent.get(partnerId) ?? 0) + count;
+    if (sent > PINGS_A_MINUTE)
+      throw new Refusal('too_many_requests', { retryAfterMs: this.window.endsAt - now });
+    this.window.sent.set(partnerId, sent);
   }
 }

@@ -113,6 +113,19 @@ test('the socket’s ping and presence are the same handlers', async () => {
   });
 });
 
+test('more than 30,000 pings in a minute are refused until the next, for that partner alone', async () => {
+  const [rider, other] = [await service.rider(), await service.rider()];
+  const flood = () => rider.send('POST', '/pings', { pings: Array(100).fill(null) });
+  service.clock.advance(MINUTE);
+  const answers = await Promise.all(Array.from({ length: 301 }, flood));
+  expect(answers.filter(({ status }) => status !== 200)).toMatchObject([
+    { body: { code: 'too_many_requests' } },
+  ]);
+  expect((await other.ping()).stored).toBe(1);
+  service.clock.advance(MINUTE);
+  expect((await rider.ping()).stored).toBe(1);
+});
+
 test('mocked GPS is flagged once a ride', async () => {
   const { rider, order } = await onTheRoad();
   const mock = () => rider.upload([rider.fix(PICKUP, 0, { mocked: true, orderId: order.id })]);

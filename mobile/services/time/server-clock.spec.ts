@@ -11,7 +11,9 @@ function setUp(errorMs = 0) {
     steady: () => phone.truth - phone.sleptMs,
     after: () => () => undefined,
   };
-  const clock = createServerClock(time, createShelf(new AndroidStorage(), 'phone').value('clock', NEW_CLOCK));
+  const record = createShelf(new AndroidStorage(), 'phone').value('clock', NEW_CLOCK);
+  const clock = createServerClock(time, record);
+  const reopen = () => Object.assign(clock, createServerClock(time, record)).restarted();
   const ask = (outMs = 0, backMs = 0) =>
     clock.learnFrom(async () => {
       const serverTime = new Date((phone.truth += outMs)).toISOString();
@@ -20,7 +22,7 @@ function setUp(errorMs = 0) {
     });
   const sleep = (ms: number) =>
     Object.assign(phone, { truth: phone.truth + ms, sleptMs: phone.sleptMs + ms });
-  return { phone, clock, ask, sleep, timeOf: (stamp: Stamp) => Date.parse(clock.isoOf(stamp)) };
+  return { phone, clock, ask, sleep, reopen, timeOf: (stamp: Stamp) => Date.parse(clock.isoOf(stamp)) };
 }
 
 it('tells a sleep from a changed clock, and corrects only the work stamped after the change', async () => {
@@ -57,3 +59,24 @@ it('dates a fix rightly whether the phone or the satellites stamped it, and neve
   expect(clock.timeOfFix(takenAt)).toBe(takenAt);
   expect(clock.timeOfFix(Date.UTC(2028, 0, 4))).toBe(phone.truth);
 });
+
+it.each([
+  ['set forward before', 10 * MINUTE, 0],
+  ['right before', 0, -10 * MINUTE],
+])(
+  'dates queued work rightly when the clock, %s, is set back while the app is closed',
+  async (_, before, after) => {
+    const { phone, clock, ask, reopen, timeOf } = setUp();
+    await ask();
+    if (before === 0) reopen();
+    phone.errorMs = before;
+    const stamps = [clock.stamp()];
+    phone.errorMs = after;
+    reopen();
+    stamps.push(clock.stamp());
+    const takenAt = phone.truth;
+    phone.truth += MINUTE;
+    await ask();
+    expect(stamps.map(timeOf)).toEqual([takenAt, takenAt]);
+  },
+);

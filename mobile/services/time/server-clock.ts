@@ -21,9 +21,11 @@ export interface ClockRecord {
   /** Eras begun since the server last told the time. After a restart the size of the leap is unknown. */
   unchecked: { era: number; leap: number | null }[];
   corrections: { from: number; to: number; by: number }[];
+  /** The newest stamp that the server's time has not confirmed. */
+  latest: number;
 }
 
-export const NEW_CLOCK: ClockRecord = { offset: 0, era: 0, unchecked: [], corrections: [] };
+export const NEW_CLOCK: ClockRecord = { offset: 0, era: 0, unchecked: [], corrections: [], latest: 0 };
 
 export type ServerClock = ReturnType<typeof createServerClock>;
 
@@ -63,7 +65,14 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
 
   return {
     now,
-    restarted: () => beginEra(null),
+
+    /** The clock may have been set back while the app was closed. Time must not run backwards under queued work. */
+    restarted() {
+      const { offset, latest } = record.get();
+      change({ offset: offset + Math.max(latest - now(), 0) });
+      beginEra(null);
+    },
+
     onCorrected(handler: (byMs: number) => void) {
       events.on('corrected', handler);
       return () => events.off('corrected', handler);
@@ -74,11 +83,20 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
       return record.get().unchecked.length === 0;
     },
 
-    stamp: (at = now()): Stamp => ({ at, era: record.get().era }),
+    stamp(at = now()): Stamp {
+      if (record.get().unchecked.length > 0) change({ latest: now() });
+      return { at, era: record.get().era };
+    },
 
+    /** Never in the future, where the server would discard it. */
     isoOf({ at, era }: Stamp): string {
       const applying = record.get().corrections.filter(({ from, to }) => from <= era && era <= to);
-      return new Date(applying.reduce((sum, { by }) => sum + by, at)).toISOString();
+      return new Date(
+        Math.min(
+          applying.reduce((sum, { by }) => sum + by, at),
+          now(),
+        ),
+      ).toISOString();
     },
 
     /** Some phones date a fix by their own clock and some by the satellites'. The nearer reading is meant. */
@@ -99,7 +117,7 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
       if (took < 0 || took > SLOWEST_USEFUL_ANSWER_MS) return answer;
       // The server read its clock at some moment of the call, so any estimate within that span may be right.
       if (age < 0 || age > took) correct(Math.round(took / 2 - age));
-      if (record.get().unchecked.length > 0) change({ unchecked: [] });
+      if (record.get().unchecked.length > 0) change({ unchecked: [], latest: 0 });
       return answer;
     },
   };
