@@ -8,7 +8,7 @@ import { test as base } from './fixtures.ts';
 type CodeStage = 'picked_up' | 'delivered';
 
 /** A partner with the app open, and the taps of a delivery in their language. */
-export class Courier {
+class Courier {
   readonly words;
 
   constructor(

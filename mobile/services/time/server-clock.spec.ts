@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@partner/domain/rules/time';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { AndroidStorage } from '../../../simulation/android-storage';
 import { createShelf } from '../storage/shelf';
@@ -60,23 +61,23 @@ it('dates a fix rightly whether the phone or the satellites stamped it, and neve
   expect(clock.timeOfFix(Date.UTC(2028, 0, 4))).toBe(phone.truth);
 });
 
-it.each([
-  ['set forward before', 10 * MINUTE, 0],
-  ['right before', 0, -10 * MINUTE],
-])(
-  'dates queued work rightly when the clock, %s, is set back while the app is closed',
-  async (_, before, after) => {
-    const { phone, clock, ask, reopen, timeOf } = setUp();
-    await ask();
-    if (before === 0) reopen();
-    phone.errorMs = before;
-    const stamps = [clock.stamp()];
-    phone.errorMs = after;
-    reopen();
-    stamps.push(clock.stamp());
-    const takenAt = phone.truth;
-    phone.truth += MINUTE;
-    await ask();
-    expect(stamps.map(timeOf)).toEqual([takenAt, takenAt]);
-  },
-);
+it('dates queued work rightly through any clock changes and restarts without signal', async () => {
+  const step = fc.record({ errorMinutes: fc.constantFrom(-10, 0, 10), restart: fc.boolean() });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 6 }), async (steps) => {
+      const { phone, clock, ask, reopen, timeOf } = setUp();
+      reopen();
+      await ask();
+      const stamps = steps.map(({ errorMinutes, restart }) => {
+        phone.errorMs = errorMinutes * MINUTE;
+        if (restart) reopen();
+        return clock.stamp();
+      });
+      const takenAt = phone.truth;
+      phone.truth += MINUTE;
+      await ask();
+      expect(stamps.map((stamp) => timeOf(stamp) - takenAt)).toEqual(steps.map(() => 0));
+    }),
+    { seed: 6, numRuns: 500 },
+  );
+});

@@ -18,14 +18,28 @@ export interface Stamp {
 export interface ClockRecord {
   offset: number;
   era: number;
-  /** Eras begun since the server last told the time. After a restart the size of the leap is unknown. */
-  unchecked: { era: number; leap: number | null }[];
+  /** Eras begun since the server last told the time. A restart's leap is the gap since `latest`, if any. */
+  unchecked: { era: number; leap: number }[];
   corrections: { from: number; to: number; by: number }[];
-  /** The newest stamp that the server's time has not confirmed. */
+  /** The estimate at the last stamp or check, which a restart must not fall behind. */
   latest: number;
 }
 
 export const NEW_CLOCK: ClockRecord = { offset: 0, era: 0, unchecked: [], corrections: [], latest: 0 };
+
+/** Shares an error among the leaps that could have caused it, the closest fit first. */
+function blame(unchecked: ClockRecord['unchecked'], era: number, by: number) {
+  const misfit = ({ leap }: { leap: number }) => Math.abs(leap + by);
+  const shares: { from: number; by: number }[] = [];
+  let rest = by;
+  for (const { era: from, leap } of [...unchecked].reverse().sort((a, b) => misfit(a) - misfit(b))) {
+    if (leap === 0 || rest > -LEAP_MS) continue;
+    const share = leap + rest > -LEAP_MS ? rest : -leap;
+    shares.push({ from, by: share });
+    rest -= share;
+  }
+  return rest === 0 ? shares : [...shares, { from: unchecked[0]?.era ?? era, by: rest }];
+}
 
 export type ServerClock = ReturnType<typeof createServerClock>;
 
@@ -38,7 +52,7 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
   const change = (part: Partial<ClockRecord>) => record.set({ ...record.get(), ...part });
   let lead = time.wall() - time.steady();
 
-  function beginEra(leap: number | null) {
+  function beginEra(leap: number) {
     const era = record.get().era + 1;
     change({ era, unchecked: [...record.get().unchecked, { era, leap }].slice(-REMEMBERED) });
   }
@@ -54,12 +68,10 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
 
   function correct(by: number) {
     const { offset, era, unchecked, corrections } = record.get();
-    change({ offset: offset + by });
+    change({ offset: offset + by, latest: time.wall() + offset + by });
     if (Math.abs(by) < NOTABLE_ERROR_MS) return;
-    const culprit =
-      unchecked.findLast(({ leap }) => leap !== null && Math.abs(leap + by) < LEAP_MS) ?? unchecked[0];
-    const correction = { from: culprit?.era ?? era, to: era, by };
-    change({ era: era + 1, corrections: [...corrections, correction].slice(-REMEMBERED) });
+    const added = blame(unchecked, era, by).map((share) => ({ ...share, to: era }));
+    change({ era: era + 1, corrections: [...corrections, ...added].slice(-REMEMBERED) });
     events.emit('corrected', by);
   }
 
@@ -69,8 +81,9 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
     /** The clock may have been set back while the app was closed. Time must not run backwards under queued work. */
     restarted() {
       const { offset, latest } = record.get();
-      change({ offset: offset + Math.max(latest - now(), 0) });
-      beginEra(null);
+      const gap = latest && now() - latest;
+      change({ offset: offset - Math.min(gap, 0) });
+      beginEra(Math.max(gap, 0));
     },
 
     onCorrected(handler: (byMs: number) => void) {
@@ -84,7 +97,7 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
     },
 
     stamp(at = now()): Stamp {
-      if (record.get().unchecked.length > 0) change({ latest: now() });
+      change({ latest: now() });
       return { at, era: record.get().era };
     },
 
@@ -117,7 +130,7 @@ export function createServerClock(time: TimeSource, record: Stored<ClockRecord>)
       if (took < 0 || took > SLOWEST_USEFUL_ANSWER_MS) return answer;
       // The server read its clock at some moment of the call, so any estimate within that span may be right.
       if (age < 0 || age > took) correct(Math.round(took / 2 - age));
-      if (record.get().unchecked.length > 0) change({ unchecked: [], latest: 0 });
+      if (record.get().unchecked.length > 0) change({ unchecked: [], latest: now() });
       return answer;
     },
   };
