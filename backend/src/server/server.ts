@@ -88,7 +88,7 @@ export async function createServer(parts: {
   async function stop(): Promise<void> {
     const sweep = setInterval(() => http.closeIdleConnections(), 50);
     const limit = setTimeout(() => http.closeAllConnections(), STOP_GRACE_MS);
-    await Promise.all([sockets.server.close(), app.get(Scheduler).stop()]);
+    await Promise.all([sockets.stop(), app.get(Scheduler).stop()]);
     clearInterval(sweep);
     clearTimeout(limit);
     await app.close();
