@@ -1,4 +1,9 @@
-import { setImmediate as letRequestsArrive } from 'node:timers/promises';
+import { setImmediate as letRequestsArrive, setTimeout as sleep } from 'node:timers/promises';
+
+/** A write costs nearly as much for one caller as for several, so small ones get a quarter of the time at most. */
+const REST_PER_WRITE = 3;
+const LONGEST_REST_MS = 20;
+const CALLERS_THAT_END_A_REST = 16;
 
 interface Waiting<In, Out> {
   input: In;
@@ -10,6 +15,7 @@ interface Waiting<In, Out> {
 export class GroupCommit<In, Out> {
   private readonly waiting: Waiting<In, Out>[] = [];
   private writing = false;
+  private restUntil = 0;
 
   constructor(
     private readonly write: (inputs: In[]) => Promise<(Out | undefined)[]>,
@@ -28,13 +34,19 @@ export class GroupCommit<In, Out> {
     this.writing = true;
     while (this.waiting.length > 0) {
       await letRequestsArrive();
+      // Node accepts one connection a turn of its loop, so writing on every turn would also keep new callers out.
+      while (this.waiting.length < CALLERS_THAT_END_A_REST && performance.now() < this.restUntil)
+        await sleep(1);
       const group = this.nextGroup();
+      const start = performance.now();
       try {
         const outputs = await this.write(group.map(({ input }) => input));
         group.forEach(({ resolve }, index) => resolve(outputs[index]));
       } catch (error) {
         for (const { reject } of group) reject(error);
       }
+      const end = performance.now();
+      this.restUntil = end + Math.min((end - start) * REST_PER_WRITE, LONGEST_REST_MS);
     }
     this.writing = false;
   }
