@@ -81,9 +81,7 @@ test('check 6: when two partners accept, one gets the order and the other "Order
 
 test('check 7: arriving 1 km from the pickup warns, and an override is logged', async ({ courier, town }) => {
   const partner = await courier();
-  await partner.goOnline();
-  const order = await town.admin.createOrder();
-  await partner.accept();
+  const order = await partner.takeOrder();
   await partner.sees('+91 ••••• •5501');
   await expect(partner.page.locator('body')).not.toContainText('9832055501');
 
@@ -106,9 +104,7 @@ test('check 8: three wrong OTPs lock the step and offer support, until the offic
 }) => {
   const partner = await courier();
   const { page } = partner;
-  await partner.goOnline();
-  const order = await town.admin.createOrder();
-  await partner.accept();
+  const order = await partner.takeOrder();
   await partner.arrive('at_pickup', PICKUP);
   await partner.giveCode('picked_up', order.pickupCode);
   await partner.arrive('at_drop', DROP);
@@ -133,12 +129,10 @@ test('check 8: three wrong OTPs lock the step and offer support, until the offic
   await partner.sees('+₹57');
 });
 
-test('check 9: a 4.0 km delivery shows as ₹57 in Earnings', async ({ courier, town }) => {
+test('check 9: a 4.0 km delivery shows as ₹57 in Earnings', async ({ courier }) => {
   const partner = await courier();
   const { page } = partner;
-  await partner.goOnline();
-  const order = await town.admin.createOrder({ tripKm: 4 });
-  await partner.accept();
+  const order = await partner.takeOrder({ tripKm: 4 });
   await partner.arrive('at_pickup', north(PICKUP, 190));
   const inBengali = [...order.pickupCode].map((digit) => '০১২৩৪৫৬৭৮৯'[Number(digit)]).join(' ');
   await partner.giveCode('picked_up', inBengali);
@@ -163,9 +157,7 @@ test('check 10: two minutes without network queue about 12 pings, which upload i
 }) => {
   const partner = await courier({ prepare: (page) => page.clock.install() });
   const { page } = partner;
-  await partner.goOnline();
-  const order = await town.admin.createOrder();
-  await partner.accept();
+  const order = await partner.takeOrder();
   await partner.loseSignal();
   const uploaded: { id: string; lat: number }[] = [];
   page.on('requestfinished', (request) => {

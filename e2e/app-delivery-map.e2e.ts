@@ -22,9 +22,7 @@ test('with no token the sketch is drawn, follows, recentres, and asks no other h
     prepare: async (page) => page.on('request', (request) => hosts.add(new URL(request.url()).host)),
   });
   const { page } = partner;
-  await partner.goOnline();
-  await town.admin.createOrder();
-  await partner.accept();
+  await partner.takeOrder();
 
   const sketch = page.getByRole('img', { name: 'Sketch of the route' });
   const route = () => sketch.locator('polyline').last().getAttribute('points');
@@ -69,9 +67,7 @@ test('with a token Mapbox tiles are drawn with their credit, and the sketch when
     },
   });
   const { page } = partner;
-  await partner.goOnline();
-  await town.admin.createOrder();
-  await partner.accept();
+  await partner.takeOrder();
 
   await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
   await expect(page.locator('.leaflet-marker-icon')).toHaveCount(3);

@@ -9,9 +9,7 @@ test('a delivery is done wholly without signal, across a restart, and paid once'
 }) => {
   const partner = await courier();
   const { page } = partner;
-  await partner.goOnline();
-  const order = await town.admin.createOrder();
-  await partner.accept();
+  const order = await partner.takeOrder();
   await partner.loseSignal();
 
   await partner.arrive('at_pickup', PICKUP);
@@ -44,9 +42,7 @@ test('a pickup code saved without signal proves wrong, and the later steps wait 
   town,
 }) => {
   const partner = await courier();
-  await partner.goOnline();
-  const order = await town.admin.createOrder();
-  await partner.accept();
+  const order = await partner.takeOrder();
   await partner.loseSignal();
   await partner.arrive('at_pickup', PICKUP);
   await partner.saveCode('picked_up', wrongCode(order.pickupCode));
@@ -74,9 +70,7 @@ test('a cancellation after pickup shows its pay and the way back, until the sell
 }) => {
   const partner = await courier();
   const { page } = partner;
-  await partner.goOnline();
-  const order = await town.admin.createOrder();
-  await partner.accept();
+  const order = await partner.takeOrder();
   await partner.arrive('at_pickup', PICKUP);
   await partner.giveCode('picked_up', order.pickupCode);
   await partner.arrive('at_drop', DROP);

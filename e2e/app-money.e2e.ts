@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { adjust, BANK, FAILED, PAID, payoutsOf, UPI } from '../backend/test/money.ts';
 import { formatFor, button, openApp, openTab, shown } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
+import { askForCode, enterCode, field } from './support/joining.ts';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const row = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const back = (page: Page) => button(page, 'Back').click();
 
@@ -107,7 +107,7 @@ test('an entry leads to its order in India time, and the figures stay without si
 
   await row(page, new RegExp(`Order ${order.code}.*\\+₹57.80`)).click();
   for (const text of ['4.1 km × ₹8', '₹32.80', 'You earned']) await expect(shown(page, text)).toBeVisible();
-  await expect(shown(page, formatFor('en').moment(timestamps.delivered)).last()).toBeVisible();
+  await expect(shown(page, formatFor('en').moment(timestamps.delivered, Date.now())).last()).toBeVisible();
   await back(page);
   await button(page, 'Earlier week').click();
   await expect(shown(page, 'No earnings in this week')).toBeVisible();
@@ -170,4 +170,22 @@ test('payout methods are added, edited, made the default and deleted', async ({ 
   await expect(shown(page, '••••9012')).toBeHidden();
   expect(await saved()).toMatchObject([{ ...UPI, isDefault: true }]);
   await page.context().close();
+});
+
+test("the next partner on a phone never sees the last one's figures", async ({ browser, server, town }) => {
+  const [first, second] = [await town.partner(), await town.partner()];
+  await adjust(town.admin, first, 431_00);
+  const page = await openApp(browser, server.url, { rider: first, path: 'earnings' });
+  await expect(shown(page, '+₹431')).toBeVisible();
+  await openTab(page, 'Profile');
+  await row(page, /Sign out/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  // With no answer, the screens can only show what the phone has kept.
+  await page.route('**/api/earnings**', (route) => route.abort());
+  await askForCode(page, second.phone);
+  await enterCode(page, '123456');
+  await openTab(page, 'Earnings');
+  await expect(button(page, 'Retry').first()).toBeVisible();
+  await expect(page.getByText('431')).toHaveCount(0);
 });

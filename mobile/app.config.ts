@@ -36,7 +36,7 @@ const config: ExpoConfig = {
     associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : undefined,
   },
   web: { output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     [
       'expo-location',

@@ -14,7 +14,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 const USAGE = 'Usage: node scripts/prepare.js install | package | build [backend] [app] [console]';
 const STAMPS = 'dist/.stamps';
@@ -104,10 +104,7 @@ function precompress(folder) {
     const file = join(folder, name);
     const bytes = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-    writeFileSync(
-      `${file}.br`,
-      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-    );
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
   }
 }
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Point } from '@partner/domain/rules/geo';
 import type { Language } from '@partner/domain/rules/partners';
-import { north, PICKUP, type Rider } from '../../backend/test/actors.ts';
+import { north, PICKUP, type Rider, type Staff } from '../../backend/test/actors.ts';
 import { button, goOnline, moveTo, newPhone, shown, WORDS, type PhoneOptions } from './app.ts';
 import { test as base } from './fixtures.ts';
 
@@ -15,6 +15,7 @@ class Courier {
     readonly page: Page,
     readonly rider: Rider,
     private readonly language: Language,
+    private readonly admin: Staff,
   ) {
     this.words = WORDS[language].delivery;
   }
@@ -34,6 +35,14 @@ class Courier {
   async accept() {
     await this.tap(this.words.offer.accept);
     await expect(button(this.page, this.words.action.at_pickup)).toBeVisible();
+  }
+
+  /** Goes online, and accepts the order that staff then make. */
+  async takeOrder(changes = {}) {
+    await this.goOnline();
+    const order = await this.admin.createOrder(changes);
+    await this.accept();
+    return order;
   }
 
   async arrive(stage: 'at_pickup' | 'at_drop', point: Point) {
@@ -91,7 +100,7 @@ export const test = base.extend<{ courier: (options?: CourierOptions) => Promise
       pages.push(page.on('pageerror', (error) => errors.push(error)));
       await prepare?.(page);
       await page.goto(`${town.url}/app/`);
-      return new Courier(page, rider, options.language ?? 'en');
+      return new Courier(page, rider, options.language ?? 'en', town.admin);
     });
     for (const page of pages) await page.context().close();
     expect(errors).toEqual([]);

@@ -7,11 +7,12 @@ const ServicesContext = createContext<Services | null>(null);
 
 export function ServicesProvider({ services, children }: { services: Services; children?: ReactNode }) {
   const session = useStore(services.store, (state) => state.session);
+  const client = useStore(services.store, services.queryClient);
   // A mounted query keeps the client it began with, so another partner gets a new tree.
   const owner = session.status === 'signed_in' ? session.partnerId : session.status;
   return (
     <ServicesContext.Provider value={services}>
-      <QueryClientProvider key={owner} client={services.queryClient()}>
+      <QueryClientProvider key={owner} client={client}>
         {children}
       </QueryClientProvider>
     </ServicesContext.Provider>

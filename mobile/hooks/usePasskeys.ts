@@ -2,12 +2,12 @@ import type { Passkey, Tokens } from '@partner/domain/contract/auth';
 import type { Page } from '@partner/domain/contract/fields';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { modelName } from 'expo-device';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { create, get, isSupported } from 'react-native-passkeys';
 import { showError, showToast } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
+import { phoneModel } from '@/platform/phone-model';
 import { ApiError } from '@/services/api/api-error';
 import { useAppState } from './useAppState';
 
@@ -61,7 +61,7 @@ export function usePasskeys() {
       const answer = answerOf(
         await create(await api.post<Parameters<typeof create>[0]>('/passkeys/options')),
       );
-      await api.post('/passkeys', { ...answer, deviceName: modelName || undefined });
+      await api.post('/passkeys', { ...answer, deviceName: phoneModel || undefined });
     },
     onError: (error): void => showFailure(error, t('passkeys.notMade'), () => add.mutate()),
     onSettled: () => void list.refetch(),

@@ -62,7 +62,7 @@ function createFormat(language: Language) {
   };
 
   /** Today, Yesterday, 4 Jan, or 28 Dec 2026 in another year. */
-  const day = (at: Instant, now: Instant = Date.now()) => {
+  const day = (at: Instant, now: Instant) => {
     const [then, today] = [indiaDay(at), indiaDay(now)];
     if (then === today) return words.today;
     if (then === shiftDay(today, -1)) return words.yesterday;
@@ -83,7 +83,7 @@ function createFormat(language: Language) {
     weekday,
     time,
     day,
-    moment: (at: Instant, now?: Instant) => `${day(at, now)}, ${time(at)}`,
+    moment: (at: Instant, now: Instant) => `${day(at, now)}, ${time(at)}`,
     distance,
     /** The kilometres of a pay sum. */
     paidDistance: (metres: number) => `${paidKm(metres)} ${words.kilometres}`,

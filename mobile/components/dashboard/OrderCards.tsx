@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useServices } from '@/contexts/ServicesContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
 import { OrderCard } from './OrderCard';
@@ -58,12 +57,11 @@ export function ReturnCard() {
 export function LastOrderCard() {
   const { t } = useTranslation(['dashboard', 'common']);
   const navigation = useNavigation();
-  const { clock } = useServices();
   const format = useFormat();
   const order = useAppState((state) => state.lastOrder);
   if (!order) return null;
   const what = order.status === 'delivered' ? t('lastDelivery') : t(`common:status.${order.status}`);
-  const when = format.moment(order.timestamps[order.status] ?? order.createdAt, clock.now());
+  const when = format.moment(order.timestamps[order.status] ?? order.createdAt);
   return (
     <OrderCard
       order={order}

@@ -17,6 +17,7 @@ const mockState = {
 jest.mock('@/hooks/useAppState', () => ({
   useAppState: (select: (state: unknown) => unknown) => select(mockState),
 }));
+jest.mock('@/hooks/useToday', () => ({ useToday: () => '2027-01-06' }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@react-native-async-storage/async-storage', () => ({ getItem: async () => 'en' }));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ top: 24 }) }));

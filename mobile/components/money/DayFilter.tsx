@@ -21,7 +21,7 @@ export function DayFilter({ day, onPick }: { day: Day | undefined; onPick: (day:
         {days.map((each) => (
           <FilterChip
             key={each}
-            label={format.day(each, today)}
+            label={format.day(each)}
             chosen={each === day}
             onPress={() => onPick(each)}
           />

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showError } from '@/components/ui/toast';
 import { useServices } from '@/contexts/ServicesContext';
 
@@ -13,23 +12,19 @@ export function HandBackDialog({ reason, onClose }: { reason: string; onClose: (
     onError: (error) => showError(error),
   });
   return (
-    <Dialog
+    <ConfirmDialog
       icon="arrow-undo"
       tone="waiting"
       title={t('handBack.title')}
       text={t('handBack.text')}
       onClose={onClose}
-      action={
-        <>
-          <Button
-            kind="danger"
-            label={t('handBack.confirm')}
-            busy={handBack.isPending}
-            onPress={handBack.mutate}
-          />
-          <Button kind="quiet" label={t('handBack.keep')} onPress={onClose} />
-        </>
-      }
+      confirm={{
+        kind: 'danger',
+        label: t('handBack.confirm'),
+        busy: handBack.isPending,
+        onPress: handBack.mutate,
+      }}
+      keepLabel={t('handBack.keep')}
     />
   );
 }

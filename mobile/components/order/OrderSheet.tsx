@@ -1,4 +1,5 @@
-import { isBeforePickup, needsCode } from '@partner/domain/rules/stages';
+import type { Order } from '@partner/domain/contract/orders';
+import { needsCode } from '@partner/domain/rules/stages';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +8,13 @@ import { Notice } from '@/components/ui/Notice';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { showToast } from '@/components/ui/toast';
 import { useAppState } from '@/hooks/useAppState';
-import type { Delivery } from '@/services/state';
 import { CodeSheet } from './CodeSheet';
 import { DemoRide } from './DemoRide';
 import { DetailsToggle } from './DetailsToggle';
 import { HandBackDialog } from './HandBackDialog';
 import { IssueSheet } from './IssueSheet';
 import { OrderDetails } from './OrderDetails';
-import { currentStop } from './progress';
+import { stopOn, type Stop } from './progress';
 import { StepNotice } from './StepNotice';
 import { Stepper } from './Stepper';
 import { StopActions } from './StopActions';
@@ -30,16 +30,17 @@ const DRAGGED: Record<'up' | 'down', Record<Height, Height>> = {
   down: { low: 'low', usual: 'low', full: 'usual' },
 };
 
-export function OrderSheet({ delivery }: { delivery: Delivery }) {
+export function OrderSheet({ order, leg }: { order: Order; leg: Stop['kind'] }) {
   const { t } = useTranslation(['delivery', 'common']);
   const navigation = useNavigation();
   const { question, ask, take, close } = useOrderSteps();
   const connected = useAppState((state) => state.connection === 'connected');
   const inDemo = useAppState((state) => state.demo !== null);
+  const next = useAppState(({ delivery }) => delivery?.next);
+  const refusedLate = useAppState(({ delivery }) => delivery?.refused?.late);
   const [height, setHeight] = useState<Height>('usual');
   const [note, setNote] = useState('');
-  const { order, next, status } = delivery;
-  const stop = currentStop(delivery);
+  const stop = stopOn(order, leg);
   const [low, full] = [height === 'low', height === 'full'];
   const openSupport = () => navigation.navigate('SupportChat', { orderId: order.id });
 
@@ -65,7 +66,7 @@ export function OrderSheet({ delivery }: { delivery: Delivery }) {
     <>
       <SheetPanel
         covered={question !== null}
-        top={!low && <Stepper delivery={delivery} />}
+        top={!low && <Stepper />}
         action={action}
         onDrag={(direction) => setHeight(DRAGGED[direction][height])}
         handle={{
@@ -73,7 +74,7 @@ export function OrderSheet({ delivery }: { delivery: Delivery }) {
           onPress: () => setHeight(low ? 'usual' : 'low'),
         }}
       >
-        <StepNotice delivery={delivery} />
+        <StepNotice />
         <StopSummary
           stop={stop}
           task={t(`task.${stop.kind}`, {
@@ -105,9 +106,7 @@ export function OrderSheet({ delivery }: { delivery: Delivery }) {
           note={note}
           onNote={setNote}
           onReported={reported}
-          onHandBack={
-            isBeforePickup(status) && !delivery.refused?.late ? () => ask({ kind: 'hand_back' }) : undefined
-          }
+          onHandBack={leg === 'pickup' && !refusedLate ? () => ask({ kind: 'hand_back' }) : undefined}
           onClose={close}
         />
       )}

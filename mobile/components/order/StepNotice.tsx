@@ -10,13 +10,15 @@ import { useAppState } from '@/hooks/useAppState';
 import { useCall } from '@/hooks/useCall';
 import { useWording } from '@/hooks/useWording';
 import type { Delivery, RefusedStep } from '@/services/state';
-import { currentStop } from './progress';
+import { legOf, stopOn } from './progress';
 
 /** Why the order is not simply moving on: a lock, a refusal, or a code that waits for signal. */
-export function StepNotice({ delivery }: { delivery: Delivery }) {
+export function StepNotice() {
   const { t } = useTranslation('delivery');
   const call = useCall();
   const helpline = useAppState((state) => state.config?.helpline);
+  const delivery = useAppState((state) => state.delivery);
+  if (!delivery) return null;
   const { order, refused, saved, sending } = delivery;
 
   if (order.locked) {
@@ -46,7 +48,7 @@ function RefusedNotice({ delivery, refused }: { delivery: Delivery; refused: Ref
   const services = useServices();
   const wording = useWording();
   const call = useCall();
-  const { phone, kind } = currentStop(delivery);
+  const { phone, kind } = stopOn(delivery.order, legOf(delivery));
   const why =
     refused.code === 'wrong_code' && refused.attemptsLeft !== null
       ? t('code.wrong', { count: refused.attemptsLeft })

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { Delivery } from '@/services/state';
+import { useAppState } from '@/hooks/useAppState';
 import { colors, radius, space, tones } from '@/theme';
 import { stepState, type StepState } from './progress';
 
@@ -24,39 +24,37 @@ const LOOKS: Record<StepState, { fill: string; ring: string; ink: string; icon?:
 
 const CIRCLE = 36;
 
-export function Stepper({ delivery }: { delivery: Delivery }) {
+function Step({ stage }: { stage: Stage }) {
   const { t } = useTranslation('delivery');
+  const state = useAppState(({ delivery }) => (delivery ? stepState(delivery, stage) : 'later'));
+  const { fill, ring, ink, icon = STAGE_ICONS[stage] } = LOOKS[state];
+  const plain = state === 'later' || state === 'confirmed';
+  const label = t(`step.${stage}`);
+  return (
+    <View accessible role="listitem" aria-label={`${label}: ${t(`stepState.${state}`)}`} style={styles.step}>
+      {stage !== STAGES[0] && <View style={[styles.link, { backgroundColor: ring }]} />}
+      <View style={[styles.circle, { backgroundColor: fill, borderColor: ring }]}>
+        <Icon name={icon} size={18} color={ink} />
+      </View>
+      <Text
+        variant="caption"
+        weight={plain ? 'regular' : 'bold'}
+        color={plain ? colors.secondary : ink}
+        centered
+        maxFontSizeMultiplier={1.1}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function Stepper() {
   return (
     <View role="list" style={styles.steps}>
-      {STAGES.map((stage, index) => {
-        const state = stepState(delivery, stage);
-        const { fill, ring, ink, icon = STAGE_ICONS[stage] } = LOOKS[state];
-        const plain = state === 'later' || state === 'confirmed';
-        const label = t(`step.${stage}`);
-        return (
-          <View
-            key={stage}
-            accessible
-            role="listitem"
-            aria-label={`${label}: ${t(`stepState.${state}`)}`}
-            style={styles.step}
-          >
-            {index > 0 && <View style={[styles.link, { backgroundColor: ring }]} />}
-            <View style={[styles.circle, { backgroundColor: fill, borderColor: ring }]}>
-              <Icon name={icon} size={18} color={ink} />
-            </View>
-            <Text
-              variant="caption"
-              weight={plain ? 'regular' : 'bold'}
-              color={plain ? colors.secondary : ink}
-              centered
-              maxFontSizeMultiplier={1.1}
-            >
-              {label}
-            </Text>
-          </View>
-        );
-      })}
+      {STAGES.map((stage) => (
+        <Step key={stage} stage={stage} />
+      ))}
     </View>
   );
 }

@@ -30,8 +30,10 @@ export const customerOf = (order: Order): Stop => ({
   phone: order.customerPhone,
 });
 
-export const currentStop = ({ order, status }: Delivery): Stop =>
-  isBeforePickup(status) ? sellerOf(order) : customerOf(order);
+export const legOf = ({ status }: Delivery): Stop['kind'] => (isBeforePickup(status) ? 'pickup' : 'drop');
+
+export const stopOn = (order: Order, leg: Stop['kind']): Stop =>
+  leg === 'pickup' ? sellerOf(order) : customerOf(order);
 
 export type StepState = 'confirmed' | 'saved' | 'refused' | 'current' | 'later';
 

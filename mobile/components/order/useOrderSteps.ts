@@ -18,15 +18,15 @@ export function useOrderSteps() {
   const haptics = useHaptics();
   const [question, ask] = useState<Question | null>(null);
 
-  const take = async (stage: Stage, reason?: OverrideReason) => {
-    if (needsCode(stage)) return ask({ kind: 'code', stage });
-    try {
-      const result = await delivery.arrive(reason);
-      haptics(result.status === 'saved' ? 'success' : 'refusal');
-      ask(result.status === 'too_far' ? { kind: 'too_far', stage, distanceM: result.distanceM } : null);
-    } catch {
-      showToast(t('notSaved'));
-    }
+  const arrive = async (stage: Stage, reason?: OverrideReason) => {
+    const result = await delivery.arrive(reason);
+    haptics(result.status === 'saved' ? 'success' : 'refusal');
+    ask(result.status === 'too_far' ? { kind: 'too_far', stage, distanceM: result.distanceM } : null);
+  };
+
+  const take = (stage: Stage, reason?: OverrideReason) => {
+    if (needsCode(stage)) ask({ kind: 'code', stage });
+    else arrive(stage, reason).catch(() => showToast(t('notSaved')));
   };
 
   return { question, ask, take, close: () => ask(null) };

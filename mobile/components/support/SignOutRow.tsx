@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { showError } from '@/components/ui/toast';
@@ -10,7 +9,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAppState } from '@/hooks/useAppState';
 
 export function SignOutRow() {
-  const { t } = useTranslation(['support', 'common']);
+  const { t } = useTranslation('support');
   const { session } = useServices();
   const unsent = useAppState((state) => state.queuedActions + state.messages.length > 0);
   const [asking, setAsking] = useState(false);
@@ -25,21 +24,16 @@ export function SignOutRow() {
     <>
       <ListRow icon="log-out-outline" title={t('signOut.action')} onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog
+        <ConfirmDialog
           icon="log-out"
           tone="waiting"
           title={t('signOut.title')}
           text={t('signOut.text')}
           onClose={close}
-          action={
-            <>
-              <Button label={t('signOut.action')} busy={signOut.isPending} onPress={signOut.mutate} />
-              <Button kind="quiet" label={t('common:cancel')} onPress={close} />
-            </>
-          }
+          confirm={{ label: t('signOut.action'), busy: signOut.isPending, onPress: signOut.mutate }}
         >
           {unsent && <Notice text={t('signOut.unsent')} />}
-        </Dialog>
+        </ConfirmDialog>
       )}
     </>
   );

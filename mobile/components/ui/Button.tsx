@@ -30,8 +30,9 @@ export function Button({ label, onPress, kind = 'main', icon, busy, disabled, st
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
+      disabled={disabled}
+      // A busy button is not disabled, which would throw the focus of a keyboard or screen reader elsewhere.
+      onPress={() => busy || onPress()}
       style={[styles.pill, { backgroundColor: fill }, style]}
     >
       {busy ? (

@@ -15,6 +15,22 @@ interface CodeBoxesProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEdi
   fromSms?: boolean;
 }
 
+interface BoxProps {
+  digit?: string;
+  side: number;
+  invalid?: boolean;
+  current: boolean;
+}
+
+function Box({ digit, side, invalid, current }: BoxProps) {
+  const size = { maxWidth: side, minHeight: Math.max(side, 56) };
+  return (
+    <View style={[styles.box, size, invalid && styles.invalid, current && styles.current]}>
+      <Text variant="heading">{digit}</Text>
+    </View>
+  );
+}
+
 /** One invisible input lies over the boxes, so that paste and autofill work. */
 export function CodeBoxes({
   length,
@@ -41,17 +57,13 @@ export function CodeBoxes({
     <View>
       <View aria-hidden style={[styles.row, { gap: length === 4 ? space.m : 6 }]}>
         {Array.from({ length }, (_, index) => (
-          <View
+          <Box
             key={index}
-            style={[
-              styles.box,
-              { maxWidth: side, minHeight: Math.max(side, 56) },
-              invalid && styles.invalid,
-              focused && index === Math.min(value.length, length - 1) && styles.current,
-            ]}
-          >
-            <Text variant="heading">{value[index]}</Text>
-          </View>
+            digit={value[index]}
+            side={side}
+            invalid={invalid}
+            current={focused && index === Math.min(value.length, length - 1)}
+          />
         ))}
       </View>
       <TextInput

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +18,9 @@ interface HeaderProps {
 export function Header({ title, onBack, right }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const back = onBack ?? (navigation.canGoBack() ? navigation.goBack : undefined);
+  const { key } = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
+  const back = onBack ?? (isFirst ? undefined : navigation.goBack);
   return (
     <Row style={[styles.header, back && styles.withArrow]}>
       {back && <IconButton icon="arrow-back" label={t('back')} onPress={back} />}

@@ -9,7 +9,10 @@ import { IconButton } from './IconButton';
 import { Fill } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { hideToast, toastRetry } from './toast';
+import { hideToast, useToastRetry } from './toast';
+
+/** Clear of Back and the safety button above, and of the main action and the keyboard below. */
+const BELOW_TOP_BUTTONS = space.l + sizes.touch + space.s;
 
 const useHosts = create<string[]>(() => []);
 
@@ -28,12 +31,11 @@ function Toast() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const shown = useToaster().toasts.find((toast) => toast.visible);
+  const { retry } = useToastRetry();
   if (!shown) return null;
-  const retry = toastRetry();
 
-  // At the top, where it hides neither the main action nor lies under the keyboard.
   return (
-    <View role="alert" aria-live="assertive" style={[styles.toast, { top: top + space.s }]}>
+    <View role="alert" aria-live="assertive" style={[styles.toast, { top: top + BELOW_TOP_BUTTONS }]}>
       <Fill>
         <Text color={colors.inverse}>{resolveValue(shown.message, shown)}</Text>
       </Fill>

@@ -1,17 +1,16 @@
 import { toast } from 'react-hot-toast/headless';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { create } from 'zustand';
 import { i18n } from '@/locales/i18n';
 import { isWorthRetrying, wordError } from '@/locales/wording';
 
 /** One id, so that a new message replaces the last. */
 const ID = 'toast';
 
-let retryOfShown: (() => void) | undefined;
-
-export const toastRetry = () => retryOfShown;
+export const useToastRetry = create<{ retry?: () => void }>(() => ({}));
 
 export function showToast(message: string, retry?: () => void): void {
-  retryOfShown = retry;
+  useToastRetry.setState({ retry });
   toast(message, { id: ID, duration: retry ? 10_000 : 5000 });
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);

@@ -2,12 +2,13 @@ import { documentsToRecheck } from '@partner/domain/rules/documents';
 import { parseDate, parseName, parseVehicleNumber } from '@partner/domain/rules/registration';
 import type { Parsed } from '@partner/domain/rules/parsed';
 import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DetailsFields } from '@/components/account/DetailsFields';
 import { PhoneCard } from '@/components/account/PhoneCard';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useDetailsForm, type DetailsValues } from '@/hooks/useDetailsForm';
@@ -29,7 +30,7 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>) {
   const [saved, setSaved] = useState(false);
   const [confirming, setConfirming] = useState(false);
   const { form, save, whenValid } = useDetailsForm(partner, () => setSaved(true));
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
 
   useEffect(() => {
     if (saved && navigation.canGoBack()) navigation.goBack();
@@ -53,18 +54,13 @@ export function EditDetailsScreen({ navigation }: ScreenProps<'EditDetails'>) {
       <PhoneCard phone={partner.phone} />
       <DetailsFields form={form} />
       {confirming && (
-        <Dialog
+        <ConfirmDialog
           icon="time"
           tone="waiting"
           title={t('details.reviewTitle')}
           text={t('details.reviewText')}
           onClose={() => setConfirming(false)}
-          action={
-            <>
-              <Button label={t('details.reviewConfirm')} onPress={confirm} />
-              <Button kind="quiet" label={t('common:cancel')} onPress={() => setConfirming(false)} />
-            </>
-          }
+          confirm={{ label: t('details.reviewConfirm'), onPress: confirm }}
         />
       )}
       <LeaveGuard unsaved={isDirty && !saved} />

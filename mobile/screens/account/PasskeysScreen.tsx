@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -57,23 +57,18 @@ export function PasskeysScreen() {
         }
       </QueryView>
       {removing && (
-        <Dialog
+        <ConfirmDialog
           icon="trash"
           tone="bad"
           title={t('passkeys.removeTitle')}
           text={t('passkeys.removeText')}
           onClose={close}
-          action={
-            <>
-              <Button
-                kind="danger"
-                label={t('passkeys.remove')}
-                busy={remove.isPending}
-                onPress={() => remove.mutate(removing, { onSettled: close })}
-              />
-              <Button kind="quiet" label={t('common:cancel')} onPress={close} />
-            </>
-          }
+          confirm={{
+            kind: 'danger',
+            label: t('passkeys.remove'),
+            busy: remove.isPending,
+            onPress: () => remove.mutate(removing, { onSettled: close }),
+          }}
         />
       )}
     </Screen>

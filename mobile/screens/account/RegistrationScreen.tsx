@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DetailsFields } from '@/components/account/DetailsFields';
 import { JoiningHeader } from '@/components/account/JoiningHeader';
@@ -11,10 +12,11 @@ export function RegistrationScreen() {
   const { t } = useTranslation(['account', 'common']);
   const partner = usePartner();
   const { form, save } = useDetailsForm(partner);
+  const { isSubmitting } = useFormState({ control: form.control });
   return (
     <Screen
       header={<JoiningHeader title={t('details.registration')} />}
-      action={<Button label={t('common:continue')} onPress={save} busy={form.formState.isSubmitting} />}
+      action={<Button label={t('common:continue')} onPress={save} busy={isSubmitting} />}
     >
       <PhoneCard phone={partner.phone} />
       <DetailsFields form={form} />

@@ -2,7 +2,7 @@ import type { MethodBody, PayoutMethod } from '@partner/domain/contract/payouts'
 import { METHOD_KINDS, type MethodKind } from '@partner/domain/rules/payout-methods';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { MethodFields, type MethodValues } from '@/components/money/MethodFields';
@@ -47,6 +47,7 @@ function MethodForm({ method }: { method?: PayoutMethod }) {
   const { save } = usePayoutMethodActions();
   const [kind, setKind] = useState(method?.kind ?? 'upi');
   const form = useForm({ defaultValues: valuesOf(method) });
+  const { isDirty } = useFormState({ control: form.control });
   const sayFirstError = useSayFirstError(
     Object.fromEntries(FIELDS.map((name) => [name, t(`methods.${name}`)])),
   );
@@ -97,7 +98,7 @@ function MethodForm({ method }: { method?: PayoutMethod }) {
       <Text variant="small" muted>
         {t('methods.review')}
       </Text>
-      <LeaveGuard unsaved={form.formState.isDirty && !save.isSuccess} />
+      <LeaveGuard unsaved={isDirty && !save.isSuccess} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionBlockers } from '@/components/support/DeletionBlockers';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Header } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -61,23 +61,19 @@ export function DeleteAccountScreen() {
         )}
       </QueryView>
       {asking && (
-        <Dialog
+        <ConfirmDialog
           icon="trash"
           tone="bad"
           title={t('deletion.confirmTitle')}
           text={t('deletion.closes')}
           onClose={close}
-          action={
-            <>
-              <Button
-                kind="danger"
-                label={t('deletion.confirm')}
-                busy={deletion.isPending}
-                onPress={deletion.mutate}
-              />
-              <Button kind="quiet" label={t('deletion.keep')} onPress={close} />
-            </>
-          }
+          confirm={{
+            kind: 'danger',
+            label: t('deletion.confirm'),
+            busy: deletion.isPending,
+            onPress: deletion.mutate,
+          }}
+          keepLabel={t('deletion.keep')}
         />
       )}
     </Screen>

@@ -1,0 +1,1 @@
+export { modelName as phoneModel } from 'expo-device';
