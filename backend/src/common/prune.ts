@@ -1,7 +1,7 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { rowsOf, type Db } from '../database/database.ts';
+import { giveWay } from '../database/give-way.ts';
 
 const ROWS_PER_STATEMENT = 2000;
 
@@ -13,5 +13,5 @@ export async function prune(db: Db, table: PgTable, where: SQL): Promise<void> {
         select ctid from ${table} where ${where} limit ${ROWS_PER_STATEMENT} for update skip locked))
       returning 1)
     select 1 from gone limit 1`;
-  while ((await rowsOf(db, statement)).length > 0) await yieldToRequests();
+  while ((await rowsOf(db, statement)).length > 0) await giveWay();
 }

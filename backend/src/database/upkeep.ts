@@ -1,7 +1,7 @@
 import { open, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import { giveWay } from './give-way.ts';
 import { rowsOf, type Db } from './database.ts';
 import { unlessGone } from './durable-fs.ts';
 
@@ -32,7 +32,7 @@ export class Upkeep {
     );
     for (const { name, dead } of due) {
       await this.db.execute(sql`${dead ? sql`vacuum analyze` : sql`analyze`} ${sql.identifier(name)}`);
-      await yieldToRequests();
+      await giveWay();
     }
   }
 

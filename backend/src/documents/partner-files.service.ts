@@ -2,11 +2,10 @@ import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Page } from '@partner/domain/contract/fields';
 import type { DeskPartner, PartnerFile, PartnersQuery } from '@partner/domain/contract/partner';
-import { compact } from '@partner/domain/rules/digits';
-import { parseContactPhone } from '@partner/domain/rules/phone';
-import { and, eq, ilike, isNull, like, or } from 'drizzle-orm';
-import { containing, Pager } from '../common/paging.ts';
+import { and, eq, isNull } from 'drizzle-orm';
+import { Pager } from '../common/paging.ts';
 import { Database, type Db } from '../database/database.ts';
+import { partnerMatches } from '../partners/partner-search.ts';
 import { Partners, partnerView } from '../partners/partners.service.ts';
 import { partners, type PartnerRow } from '../partners/partners.table.ts';
 import { Documents } from './documents.service.ts';
@@ -18,16 +17,6 @@ const deskView = (row: PartnerRow): DeskPartner => ({
   statusChangedAt: statusSince(row).toISOString(),
   closedAt: row.closedAt?.toISOString() ?? null,
 });
-
-/** A whole phone number however it is written, or part of a name, a phone number or a plate. */
-function matching(search: string) {
-  const phone = parseContactPhone(search);
-  if (phone.ok) return eq(partners.phone, phone.value);
-  const byName = ilike(partners.name, containing(search.normalize('NFC').replace(/\s+/g, ' ')));
-  const number = compact(search).toUpperCase();
-  if (!/\d/.test(number)) return byName;
-  return or(like(partners.phone, containing(number)), like(partners.vehicleNumber, containing(number)));
-}
 
 /** What staff read about partners. */
 @Injectable()
@@ -51,7 +40,7 @@ export class PartnerFiles {
         and(
           pager.where,
           status ? and(eq(partners.status, status), isNull(partners.closedAt)) : isNull(partners.erasedAt),
-          search ? matching(search) : undefined,
+          partnerMatches(search),
         ),
       )
       .orderBy(...pager.orderBy)

@@ -288,7 +288,16 @@ describe('the partner list', () => {
   it('finds a partner by name, phone or plate, however typed', async () => {
     const rider = await newcomer();
     await save(rider, { name: 'রহিম Mondal', vehicleNumber: 'WB65Z7788' });
-    for (const search of ['রহিম', ' MONDAL', `+91 ${rider.phone}`, rider.phone.slice(3), 'wb 65 z', '৭৭৮৮']) {
+    for (const search of [
+      'রহিম',
+      ' MONDAL',
+      `+91 ${rider.phone}`,
+      rider.phone.slice(3),
+      'wb 65 z',
+      '৭৭৮৮',
+      'হি',
+      'ম  mon',
+    ]) {
       expect(await idsOf({ search }), search).toEqual([rider.id]);
     }
     expect([await idsOf({ search: '%' }), await idsOf({ search: "_' or 1=1" })]).toEqual([[], []]);

@@ -1,4 +1,5 @@
 import { setImmediate as letRequestsArrive, setTimeout as sleep } from 'node:timers/promises';
+import { giveWay } from '../database/give-way.ts';
 
 /** A write costs nearly as much for one caller as for several, so small ones get a quarter of the time at most. */
 const REST_PER_WRITE = 3;
@@ -15,7 +16,7 @@ interface Waiting<In, Out> {
 export class GroupCommit<In, Out> {
   private readonly waiting: Waiting<In, Out>[] = [];
   private writing = false;
-  private restUntil = 0;
+  private last = { endedAt: 0, tookMs: 0 };
 
   constructor(
     private readonly write: (inputs: In[]) => Promise<(Out | undefined)[]>,
@@ -33,11 +34,8 @@ export class GroupCommit<In, Out> {
   private async drain(): Promise<void> {
     this.writing = true;
     while (this.waiting.length > 0) {
-      await letRequestsArrive();
-      // Node accepts one connection a turn of its loop, so writing on every turn would also keep new callers out.
-      while (this.waiting.length < CALLERS_THAT_END_A_REST && performance.now() < this.restUntil)
-        await sleep(1);
-      const group = this.nextGroup();
+      await this.rest();
+      const group = this.waiting.splice(0, this.callersThatFill() ?? this.waiting.length);
       const start = performance.now();
       try {
         const outputs = await this.write(group.map(({ input }) => input));
@@ -45,15 +43,24 @@ export class GroupCommit<In, Out> {
       } catch (error) {
         for (const { reject } of group) reject(error);
       }
-      const end = performance.now();
-      this.restUntil = end + Math.min((end - start) * REST_PER_WRITE, LONGEST_REST_MS);
+      const endedAt = performance.now();
+      this.last = { endedAt, tookMs: endedAt - start };
     }
     this.writing = false;
   }
 
-  private nextGroup(): Waiting<In, Out>[] {
+  /** Node accepts one connection a turn of its loop, so writing on every turn would keep new callers out. */
+  private async rest(): Promise<void> {
+    await letRequestsArrive();
+    const longestMs = this.last.tookMs * REST_PER_WRITE;
+    // Backlogs fill a group with few callers. They have waited long already, and an offer must not wait for them.
+    if ((this.callersThatFill() ?? Infinity) < CALLERS_THAT_END_A_REST) return giveWay(longestMs);
+    const until = this.last.endedAt + Math.min(longestMs, LONGEST_REST_MS);
+    while (this.waiting.length < CALLERS_THAT_END_A_REST && performance.now() < until) await sleep(1);
+  }
+
+  private callersThatFill(): number | null {
     let size = 0;
-    const full = this.waiting.findIndex(({ input }) => (size += this.sizeOf(input)) >= this.maxSize);
-    return this.waiting.splice(0, full < 0 ? this.waiting.length : full + 1);
+    return this.waiting.findIndex(({ input }) => (size += this.sizeOf(input)) >= this.maxSize) + 1 || null;
   }
 }

@@ -10,8 +10,8 @@ import { Database, rowsOf } from '../database/database.ts';
 import { partners } from '../partners/partners.table.ts';
 import { Audit } from '../staff/audit.service.ts';
 import { csvFile, csvLines } from './csv.ts';
-import { giveWay } from './give-way.ts';
-import { partnerMatches } from './partner-search.ts';
+import { giveWay } from '../database/give-way.ts';
+import { partnerMatches } from '../partners/partner-search.ts';
 
 const ROWS_PER_STEP = 100;
 

@@ -1,10 +1,10 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import type { MethodKind } from '@partner/domain/rules/payout-methods';
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import type { StaffCaller } from '../common/access.ts';
 import { Database } from '../database/database.ts';
 import { csvFile, csvLines, type CsvRow } from '../earnings/csv.ts';
-import { giveWay } from '../earnings/give-way.ts';
+import { giveWay } from '../database/give-way.ts';
 import { partners } from '../partners/partners.table.ts';
 import { Audit } from '../staff/audit.service.ts';
 import { AccountVault } from './account-vault.ts';
@@ -27,6 +27,8 @@ const destinationCells = ({ kind, details }: PayoutRow, account: string | null):
     bank: [account, details.ifsc],
     wallet: [details.walletPhone?.slice(-10) ?? null, details.walletProvider],
   })[kind];
+
+type Line = { payout: PayoutRow; name: string | null };
 
 interface Layout {
   name: string;
@@ -70,13 +72,15 @@ export class BatchFiles {
     const { db } = this.database;
     const { kind, number } = await this.batches.get(id);
     await this.audit.record(db, staff, 'batch.download', id, { file: layout.name });
-    const rows = await db
-      .select({ payout: payouts, name: partners.name })
-      .from(payouts)
-      .innerJoin(partners, eq(partners.id, payouts.partnerId))
-      .where(and(eq(payouts.batchId, id), layout.where))
-      .orderBy(payouts.number);
-    const cells = ({ payout, name }: (typeof rows)[number]): CsvRow => [
+    const rowsAfter = (last: number) =>
+      db
+        .select({ payout: payouts, name: partners.name })
+        .from(payouts)
+        .innerJoin(partners, eq(partners.id, payouts.partnerId))
+        .where(and(eq(payouts.batchId, id), layout.where, gt(payouts.number, last)))
+        .orderBy(payouts.number)
+        .limit(ROWS_PER_STEP);
+    const cells = ({ payout, name }: Line): CsvRow => [
       payout.details.holderName ?? name,
       ...destinationCells(payout, layout.account(payout)),
       payout.amount,
@@ -84,9 +88,11 @@ export class BatchFiles {
       ...layout.lastCells(payout),
     ];
     const lines: string[] = [];
-    for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+    for (let last: number | undefined = 0; last !== undefined;) {
       await giveWay();
-      lines.push(csvLines(rows.slice(start, start + ROWS_PER_STEP).map(cells)));
+      const rows: Line[] = await rowsAfter(last);
+      lines.push(csvLines(rows.map(cells)));
+      last = rows[ROWS_PER_STEP - 1]?.payout.number;
     }
     const header = ['Name', ...DESTINATION_HEADERS[kind], 'Amount', 'Reference', ...layout.lastHeaders];
     return csvFile(`batch-${number}-${kind}-${layout.name}`, header, lines);

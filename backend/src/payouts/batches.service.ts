@@ -10,7 +10,7 @@ import { Idempotency, type Attempt } from '../common/idempotency.ts';
 import { Pager } from '../common/paging.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { Database, only, type Tx } from '../database/database.ts';
-import { giveWay } from '../earnings/give-way.ts';
+import { giveWay } from '../database/give-way.ts';
 import { Audit } from '../staff/audit.service.ts';
 import { PayoutBook } from './payout-book.service.ts';
 import { isHeld } from './payout-view.ts';
@@ -51,8 +51,9 @@ export class Batches {
 
   /** Takes the oldest ready payouts of a kind. Those that a colleague is taking at this moment are skipped. */
   async make(attempt: Attempt, staff: StaffCaller, kind: MethodKind): Promise<PayoutBatch> {
+    let ready: Pick<PayoutRow, 'id' | 'amount'>[] = [];
     const id = await this.idempotency.once(attempt, async (tx) => {
-      const ready = await tx
+      ready = await tx
         .select({ id: payouts.id, amount: payouts.amount })
         .from(payouts)
         .where(and(eq(payouts.status, 'requested'), eq(payouts.kind, kind), not(isHeld)))
@@ -68,6 +69,7 @@ export class Batches {
       });
       return batch.id;
     });
+    await this.book.announceEach(ready.map((payout) => payout.id));
     return this.get(id);
   }
 
@@ -85,7 +87,12 @@ export class Batches {
         .values({ kind, count: rows.length, total, createdBy, createdAt: at })
         .returning(),
     );
-    await this.book.move(tx, rows, { status: 'processing', batchId: batch.id }, at);
+    await this.book.putInBatch(
+      tx,
+      rows.map(({ id }) => id),
+      batch.id,
+      at,
+    );
     return batch;
   }
 

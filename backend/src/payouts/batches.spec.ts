@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import {
   balanceOf,
   BANK,
@@ -61,6 +61,25 @@ it('gives each payout to one batch when several staff make one at once', async (
     processing: { count: 12, total: 12 * 300_50 },
     ready: [{ kind: 'upi', count: 0 }, { kind: 'bank', count: 1, total: 300_50 }, { count: 0 }],
   });
+});
+
+it('tells of every payout in a large batch, and exports each once', async () => {
+  const [{ id, partner }] = await readyPayouts([UPI]);
+  await service.db.execute(sql`
+    insert into payouts (partner_id, kind, details, method_id, amount, automatic, day, created_at)
+    select partner_id, kind, details, method_id, amount, automatic, day - n, created_at
+    from payouts, generate_series(1, 399) n where id = ${id}`);
+  const told = [];
+  (await partner.connect()).on(
+    'payout:update',
+    ({ code, status }) => status === 'processing' && told.push(code),
+  );
+
+  const batch = (await makeBatch('upi')).body;
+  expect(batch).toMatchObject({ count: 400, open: 400, total: 400 * 300_50 });
+  const exported = (await fileOf(batch)).match(/PAY\d+/g);
+  expect(new Set(exported).size).toBe(400);
+  await vi.waitFor(() => expect(told.sort()).toEqual(exported.sort()), { timeout: 30_000 });
 });
 
 it('exports Bengali names and leading zeros, the same at every download', async () => {

@@ -3,13 +3,19 @@ import type { StatusChange } from '@partner/domain/contract/payouts';
 import { maskAccount } from '@partner/domain/rules/payout-methods';
 import { NEW_DESTINATION_MS } from '@partner/domain/rules/payouts';
 import type { Day } from '@partner/domain/rules/time';
-import { inArray } from 'drizzle-orm';
-import type { Tx } from '../database/database.ts';
+import { sql } from 'drizzle-orm';
+import { giveWay } from '../database/give-way.ts';
+import { Database, type Tx } from '../database/database.ts';
 import { Ledger } from '../earnings/ledger.service.ts';
 import { Realtime } from '../realtime/realtime.gateway.ts';
 import { payoutView } from './payout-view.ts';
 import { payouts, type MethodRow, type PayoutRow } from './payouts.table.ts';
 import { restoredLately } from './restore-hold.ts';
+
+const ANNOUNCED_PER_STEP = 100;
+
+/** One parameter however many ids, so that the statement is prepared once. */
+const isAmong = (ids: string[]) => sql`${payouts.id} in (select unnest(${sql.param(ids)}::uuid[]))`;
 
 /** Banks quote the account in their reasons, and the partner reads the reason. */
 const withoutAccounts = (reason: string) => reason.replace(/\d{9,}/g, maskAccount);
@@ -18,6 +24,7 @@ const withoutAccounts = (reason: string) => reason.replace(/\d{9,}/g, maskAccoun
 @Injectable()
 export class PayoutBook {
   constructor(
+    private readonly database: Database,
     private readonly ledger: Ledger,
     private readonly realtime: Realtime,
   ) {}
@@ -60,17 +67,32 @@ export class PayoutBook {
     return this.announce(tx, rows);
   }
 
+  /** The caller has locked these, and calls `announceEach` once it has committed. */
+  async putInBatch(tx: Tx, ids: string[], batchId: string, at: Date): Promise<void> {
+    await tx
+      .update(payouts)
+      .set({ status: 'processing', processingAt: at, batchId, held: false, newDestination: false })
+      .where(isAmong(ids));
+  }
+
+  /** After a change to more payouts than one step should read. Each is told as it stands by then. */
+  async announceEach(ids: string[]): Promise<void> {
+    for (let start = 0; start < ids.length; start += ANNOUNCED_PER_STEP) {
+      await giveWay();
+      const step = isAmong(ids.slice(start, start + ANNOUNCED_PER_STEP));
+      await this.database.transaction(async (tx) =>
+        // Locked, so that this cannot overtake the news of a later change.
+        this.announce(tx, await tx.select().from(payouts).where(step).orderBy(payouts.id).for('share')),
+      );
+    }
+  }
+
   /** The caller has locked the rows and checked that they may move. A status given by staff ends any hold. */
-  async move(
-    tx: Tx,
-    rows: { id: string }[],
-    change: StatusChange & { batchId?: string },
-    at: Date,
-  ): Promise<PayoutRow[]> {
-    const { status, batchId, reference } = change;
+  async move(tx: Tx, rows: { id: string }[], change: StatusChange, at: Date): Promise<PayoutRow[]> {
+    const { status, reference } = change;
     const failReason = change.failReason && withoutAccounts(change.failReason);
     const outcome = {
-      processing: { processingAt: at, batchId },
+      processing: { processingAt: at },
       paid: { paidAt: at, reference },
       failed: { failedAt: at, failReason },
     }[status];
@@ -81,10 +103,7 @@ export class PayoutBook {
 
   async update(tx: Tx, rows: { id: string }[], changes: Partial<PayoutRow>): Promise<PayoutRow[]> {
     const ids = rows.map(({ id }) => id);
-    return this.announce(
-      tx,
-      await tx.update(payouts).set(changes).where(inArray(payouts.id, ids)).returning(),
-    );
+    return this.announce(tx, await tx.update(payouts).set(changes).where(isAmong(ids)).returning());
   }
 
   /** One at a time, because a partner may have two payouts in one batch. */

@@ -17,7 +17,7 @@ import { Idempotency, type Attempt } from '../common/idempotency.ts';
 import { Pager } from '../common/paging.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { Database, type Tx } from '../database/database.ts';
-import { partnerMatches } from '../earnings/partner-search.ts';
+import { partnerMatches } from '../partners/partner-search.ts';
 import { partners } from '../partners/partners.table.ts';
 import { Audit } from '../staff/audit.service.ts';
 import { AccountVault } from './account-vault.ts';
@@ -129,15 +129,17 @@ export class PayoutDesk {
 
   /** Staff have checked the restored books against the bank. A new destination still needs its own release. */
   async releaseRestored(staff: StaffCaller): Promise<PayoutsOverview> {
-    await this.database.transaction(async (tx) => {
+    const released = await this.database.transaction(async (tx) => {
       await tx.delete(restores);
       const rows = await tx
-        .select({ id: payouts.id })
-        .from(payouts)
-        .where(and(isUnfinished, eq(payouts.held, true)));
-      await this.book.update(tx, rows, { held: false });
+        .update(payouts)
+        .set({ held: false })
+        .where(and(isUnfinished, eq(payouts.held, true)))
+        .returning({ id: payouts.id });
       await this.audit.record(tx, staff, 'payout.release_restored', null, { count: rows.length });
+      return rows;
     });
+    await this.book.announceEach(released.map(({ id }) => id));
     return this.overview();
   }
 

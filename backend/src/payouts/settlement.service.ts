@@ -5,7 +5,7 @@ import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
 import { Scheduler } from '../common/scheduler.ts';
 import { Database, type Tx } from '../database/database.ts';
-import { giveWay } from '../earnings/give-way.ts';
+import { giveWay } from '../database/give-way.ts';
 import { Ledger } from '../earnings/ledger.service.ts';
 import { PayoutBook } from './payout-book.service.ts';
 import { payoutMethods, settlements, type PayoutRow } from './payouts.table.ts';
