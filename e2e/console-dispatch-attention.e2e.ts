@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { DROP, north, wrongCode } from '../backend/test/actors.ts';
+import { STAGES } from '@partner/domain/rules/stages';
+import { DROP, north, PICKUP, wrongCode } from '../backend/test/actors.ts';
 import { act, card, expectReadable, field, fillIn, loseNextReply, press } from './support/desk.ts';
 import { expect, openConsole, test } from './support/fixtures.ts';
 
@@ -178,4 +179,36 @@ test('a hidden tab still raises the alarm after a failed read', async ({ page, t
   await page.unrouteAll();
   await rider.post(`/orders/${order.id}/issues`, { reason: 'breakdown' });
   await expect(troubles(page).filter({ hasText: 'Breakdown or accident' })).toBeVisible();
+});
+
+test('mocked GPS, a wasted trip and steps that came too late are listed, and each is settled', async ({
+  page,
+  town,
+}) => {
+  const rider = await town.rider();
+  const wasted = await town.admin.createOrder();
+  await rider.carry(wasted, 'at_pickup');
+  await rider.upload([rider.fix(PICKUP, 0, { mocked: true, orderId: wasted.id })]);
+  await town.admin.act(wasted, 'cancel');
+  const late = await town.admin.createOrder();
+  await rider.carry(late, 'accepted');
+  await town.admin.act(late, 'cancel');
+  for (const stage of STAGES) await rider.step(late, stage);
+
+  await openConsole(page, '/attention/');
+  const listed = (code, kind) => troubles(page).filter({ hasText: `${code}${kind}` });
+  for (const [{ code }, kind, action, amount] of [
+    [wasted, 'Mocked GPS', 'Resolve', ''],
+    [wasted, 'Wasted trip', 'Settle pay', '₹25'],
+    [late, 'Pay review', 'Settle pay', '₹57'],
+  ]) {
+    await listed(code, kind).click();
+    await expect(page.getByRole('link', { name: code })).toBeVisible();
+    await press(page, action);
+    await expect(field(page, 'Amount in rupees')).toHaveValue(amount);
+    await field(page, 'Reason').fill('Checked the trail');
+    await press(page.getByRole('dialog'), 'Resolve');
+    await expect(listed(code, kind)).toHaveCount(0);
+  }
+  expect((await rider.get('/earnings')).balance).toBe(2500 + 5700);
 });

@@ -1,7 +1,15 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -66,6 +74,16 @@ export async function startPostgres() {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     start,
     crash,
+    /** As a full disk would, for every process that the server has and will start. */
+    async refuseWrites() {
+      const [server] = readFileSync(join(folder, 'data/postmaster.pid'), 'utf8').split('\n');
+      const children = readFileSync(`/proc/${server}/task/${server}/children`, 'utf8').match(/\d+/g);
+      for (const pid of [server, ...children])
+        // A child may have ended meanwhile.
+        await promisify(execFile)('prlimit', [`--pid=${pid}`, '--fsize=0:'], { ...account }).catch(
+          () => null,
+        );
+    },
     remove: () => crash().finally(() => rmSync(folder, { recursive: true, force: true })),
   };
 }

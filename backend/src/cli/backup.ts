@@ -1,4 +1,5 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { rowsIn } from '../backup/archive.ts';
@@ -6,7 +7,7 @@ import { backUp } from '../backup/back-up.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import type { Database } from '../database/database.ts';
 import { syncPath } from '../database/durable-fs.ts';
-import { openEmbeddedFolder } from '../database/embedded-folder.ts';
+import { openScratchFolder } from '../database/embedded-folder.ts';
 import { copyLiveFolder } from '../database/live-copy.ts';
 import { formatOf } from '../database/migrations.ts';
 import { askSecret } from './ask-secret.ts';
@@ -39,7 +40,7 @@ async function withSource<T>(storage: Storage, read: (database: Database) => Pro
   try {
     console.error('Copying the running database');
     await copyBetweenCheckpoints(folder, target);
-    return await readAndClose(await openEmbeddedFolder(target));
+    return await readAndClose(await openScratchFolder(target));
   } finally {
     rmSync(target, { recursive: true, force: true });
   }
@@ -56,6 +57,8 @@ export async function backupCommand(name: string, data: string): Promise<string>
     throw new OperatorError(`The passphrase needs at least ${MIN_PASSPHRASE} characters.`);
   }
 
+  // On a small server, deliveries come first.
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const draft = `${file}.partial`;
   try {
     const manifest = await withSource(storage, async ({ db }) => {

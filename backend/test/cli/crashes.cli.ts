@@ -101,3 +101,29 @@ test('a PostgreSQL restart gives 503 and a clear log, and the service recovers b
   expect(service.printed.stderr).toContain('The database is unavailable');
   expect((await service.stop()).code).toBe(0);
 });
+
+test("PostgreSQL's disk takes no more writes: 503, and nothing is lost once it is back", async () => {
+  const postgres = await startPostgres();
+  onTestFinished(async () => void (await postgres.remove()));
+  const service = await start(await newPostgres(postgres.url));
+  const work = await Workload.begin(service.url);
+  await work.progress(30);
+
+  await postgres.refuseWrites();
+  await vi.waitUntil(() => work.failures.size > 0, PATIENTLY);
+  // A server that cannot write its log stops, and its operator starts it again.
+  await vi.waitUntil(
+    () =>
+      postgres.start().then(
+        () => true,
+        () => false,
+      ),
+    { ...PATIENTLY, interval: 200 },
+  );
+
+  await work.progress(30);
+  await work.finish();
+  await work.verify();
+  expect([...work.failures]).toEqual([503]);
+  expect(service.printed.stderr).toContain('The database is unavailable');
+});

@@ -1,4 +1,7 @@
+import { DAY, indiaWeek, startOfIndiaDay } from '@partner/domain/rules/time';
+import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import * as seed from '../../../bench/harness/seed.ts';
 import { Rider, Staff } from '../actors.ts';
 import { Client } from '../client.ts';
 import { newFolder, newPostgres, run, start } from './command.ts';
@@ -78,4 +81,41 @@ test('killing one of two processes loses nothing, and its partners carry on', as
   const admin = await new Staff(second.url).signIn();
   const order = await admin.createOrder();
   await vi.waitUntil(async () => (await admin.order(order)).offers[0]?.seenAt, PATIENTLY);
+});
+
+test('two processes pay each partner once on Monday, though one is killed halfway', async () => {
+  const PARTNERS = 500;
+  const target = await newPostgres();
+  await (await start(target)).stop();
+  const books = new pg.Client(target.env.DATABASE_URL);
+  await books.connect();
+  onTestFinished(() => books.end());
+  const until = new Date(startOfIndiaDay(indiaWeek(Date.now())).getTime() - DAY);
+  for (const statement of [
+    ...seed.partners(PARTNERS),
+    ...seed.deliveries({ orders: PARTNERS, partners: PARTNERS, days: 2, until }),
+    ...seed.ledger(seed.lastWeek()),
+  ])
+    await books.query(statement);
+  const one = async (query) => (await books.query(query)).rows[0];
+
+  // Both begin the week's settlement as they start. One lock holds them until both are up, and one stops them halfway.
+  await books.query('delete from settlements');
+  await books.query(`begin;
+    select from partners where id = (select id from partners order by id offset ${PARTNERS / 2} limit 1) for update;
+    savepoint both_up; lock settlements`);
+  const [first] = await Promise.all([start(target), start(target)]);
+  await books.query('rollback to both_up');
+  await vi.waitUntil(
+    async () => (await one('select count(*)::int from payouts')).count === PARTNERS / 2,
+    PATIENTLY,
+  );
+  await first.kill();
+  await books.query('commit');
+
+  await vi.waitUntil(async () => (await one('select finished_at from settlements')).finished_at, PATIENTLY);
+  expect(
+    await one(`select count(*)::int as payouts, count(distinct partner_id)::int as partners,
+      sum(amount)::int as total, (select sum(amount)::int from ledger) as owed from payouts`),
+  ).toEqual({ payouts: PARTNERS, partners: PARTNERS, total: PARTNERS * seed.PAY_AN_ORDER, owed: 0 });
 });
