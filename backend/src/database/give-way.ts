@@ -9,7 +9,7 @@ const LONGEST_WAIT_MS = 100;
  * waits until requests have left it a quiet moment, but not so long that the job would never end.
  */
 export async function giveWay(longestMs = LONGEST_WAIT_MS): Promise<void> {
-  const until = performance.now() + longestMs;
+  const until = performance.now() + Math.min(longestMs, LONGEST_WAIT_MS);
   let busy;
   do {
     const before = performance.eventLoopUtilization();
