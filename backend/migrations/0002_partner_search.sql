@@ -6,3 +6,6 @@ $$;
 CREATE INDEX partner_search ON partners
   USING gin (trigrams(coalesce(name, '') || ' ' || phone || ' ' || coalesce(vehicle_number, '')))
   WITH (fastupdate = off);
+--> statement-breakpoint
+-- ANALYZE would compute the expression for every sampled row, and block the embedded database meanwhile.
+ALTER INDEX partner_search ALTER COLUMN 1 SET STATISTICS 0;

@@ -24,6 +24,12 @@ export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
+/**
+ * Begins a statement that is slow to plan and whose best plan is the same for any values. Left to choose, the
+ * embedded database plans a statement afresh on every call once its tables have outgrown its first plans.
+ */
+export const ONE_PLAN = '/* one plan */';
+
 /** The row that an insert or update of one known row returns. */
 export function only<Row>([row]: Row[]): Row {
   if (!row) throw new Error('Expected a row');

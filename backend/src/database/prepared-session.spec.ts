@@ -1,6 +1,7 @@
 import { PGlite, type Transaction } from '@electric-sql/pglite';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { emptyCluster } from '../../test/test-database.ts';
+import { ONE_PLAN } from './database.ts';
 import { PreparedSession } from './prepared-session.ts';
 
 let client: PGlite;
@@ -29,6 +30,21 @@ test("gives what PGlite's own query gives, however often it runs", async () => {
   const kept =
     'select (generic_plans + custom_plans)::int as runs from pg_prepared_statements where statement = $1';
   expect(await rowsOf(kept, [text])).toEqual([{ runs: 16 }]);
+});
+
+test('keeps one plan for a marked statement though its table grows, and for no other', async () => {
+  await session.query('create table growing (n int)');
+  const plain = 'select count(*)::int as found from growing where n = $1';
+  const marked = `${ONE_PLAN} ${plain}`;
+  for (let turn = 0; turn < 12; turn += 1) {
+    if (turn === 6) await session.query('insert into growing select generate_series(1, 20000)');
+    await session.query('analyze growing');
+    for (const text of [marked, plain])
+      expect(await rowsOf(text, [7])).toEqual([{ found: turn < 6 ? 0 : 1 }]);
+  }
+  const plansFor = 'select custom_plans::int as made from pg_prepared_statements where statement = $1';
+  expect(await rowsOf(plansFor, [marked])).toEqual([{ made: 0 }]);
+  expect(await rowsOf(plansFor, [plain])).toEqual([{ made: 11 }]);
 });
 
 test('reports a failure at any step, commit included, and carries on', async () => {

@@ -17,15 +17,16 @@ export async function freePartners(
   partnerId?: string,
 ): Promise<FreePartner[]> {
   const freshSince = new Date(now.getTime() - FRESH_FIX_MS).toISOString();
-  // One JSON value is read several times faster than thousands of rows.
+  // One JSON value is read several times faster than thousands of rows. `is true` and `is false` make hashed
+  // lookups: joins would compare every row with every other while the statistics still show a quiet night.
   const query = sql`
-    select json_agg(json_build_array(p.id, f.lat, f.lng)) as free
-    from positions f join partners p on p.id = f.partner_id
-    where p.online and p.status = 'approved' and f.fix_at >= ${freshSince}
-      and f.lat ${span(pickups.map(({ lat }) => lat))} and f.lng ${span(pickups.map(({ lng }) => lng))}
-      and not exists (select from assignments a where a.partner_id = p.id and a.ended_at is null)
-      and not exists (select from offers o where o.partner_id = p.id and o.state = 'pending')
-      ${partnerId ? sql`and p.id = ${partnerId}` : sql``}`;
+    select json_agg(json_build_array(partner_id, lat, lng)) as free from positions
+    where fix_at >= ${freshSince}
+      and lat ${span(pickups.map(({ lat }) => lat))} and lng ${span(pickups.map(({ lng }) => lng))}
+      and (partner_id in (select id from partners where online and status = 'approved')) is true
+      and (partner_id in (select partner_id from assignments where ended_at is null)) is false
+      and (partner_id in (select partner_id from offers where state = 'pending')) is false
+      ${partnerId ? sql`and partner_id = ${partnerId}` : sql``}`;
   const { free } = only(await rowsOf<{ free: [string, number, number][] | null }>(db, query));
   return (free ?? []).map(([id, lat, lng]) => ({ id, lat, lng }));
 }

@@ -1,8 +1,8 @@
 import { setImmediate as letRequestsArrive, setTimeout as sleep } from 'node:timers/promises';
 import { giveWay } from '../database/give-way.ts';
 
-/** A write costs nearly as much for one caller as for several, so small ones get a quarter of the time at most. */
-const REST_PER_WRITE = 3;
+/** A write costs nearly as much for one caller as for several, so small ones get an eighth of the time at most. */
+const REST_PER_WRITE = 7;
 const LONGEST_REST_MS = 20;
 const CALLERS_THAT_END_A_REST = 16;
 

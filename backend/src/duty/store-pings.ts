@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { REPLACED_GRACE_MS } from '../auth/sessions.service.ts';
-import { only, rowsOf, type Db } from '../database/database.ts';
+import { ONE_PLAN, only, rowsOf, type Db } from '../database/database.ts';
 
 /** A checked ping, with its time on the server's clock. */
 export interface GoodPing {
@@ -51,7 +51,7 @@ export async function storePings(
     pings.length > 0 ? pings.map((ping) => ({ n, session, ...ping })) : { n, session },
   );
   const graceStart = new Date(now.getTime() - REPLACED_GRACE_MS).toISOString();
-  const statement = sql`
+  const statement = sql`${sql.raw(ONE_PLAN)}
     with sent as (
       select f.*, s.partner_id, s.replaced_at is not null as replaced, p.online, a.order_id as active_order,
         coalesce(t.order_id, case when f.at >= a.accepted_at then a.order_id end) as order_id,
