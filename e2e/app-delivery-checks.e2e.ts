@@ -104,10 +104,7 @@ test('check 8: three wrong OTPs lock the step and offer support, until the offic
 }) => {
   const partner = await courier();
   const { page } = partner;
-  const order = await partner.takeOrder();
-  await partner.arrive('at_pickup', PICKUP);
-  await partner.giveCode('picked_up', order.pickupCode);
-  await partner.arrive('at_drop', DROP);
+  const order = await partner.reachDoor();
 
   const wrong = wrongCode(order.deliveryOtp);
   await partner.giveCode('delivered', wrong);

@@ -70,10 +70,7 @@ test('a cancellation after pickup shows its pay and the way back, until the sell
 }) => {
   const partner = await courier();
   const { page } = partner;
-  const order = await partner.takeOrder();
-  await partner.arrive('at_pickup', PICKUP);
-  await partner.giveCode('picked_up', order.pickupCode);
-  await partner.arrive('at_drop', DROP);
+  const order = await partner.reachDoor();
   await expect(page.getByRole('listitem', { name: 'At drop: confirmed' })).toBeVisible();
   await partner.tap("Enter customer's code");
 
@@ -90,6 +87,21 @@ test('a cancellation after pickup shows its pay and the way back, until the sell
   await partner.sees('The seller confirmed the return. Thank you.');
   await partner.sees('Earned today');
   await expect(button(page, 'Show the way back')).toBeHidden();
+});
+
+test('goods picked up without signal, for an order cancelled meanwhile, are to be taken back', async ({
+  courier,
+  town,
+}) => {
+  const partner = await courier();
+  const order = await partner.takeOrder();
+  await partner.loseSignal();
+  await town.admin.act(order, 'cancel');
+  await partner.arrive('at_pickup', PICKUP);
+  await partner.saveCode('picked_up', order.pickupCode);
+  await partner.regainSignal();
+  await partner.sees(partner.words.outcome.lateSteps);
+  await partner.sees('Take the goods back to Sample Grocery.');
 });
 
 test('an offer survives a restart, needs signal, and its order can be reported and handed back', async ({

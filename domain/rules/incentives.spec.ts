@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { currentIncentive, inPeakHours, parseWindows } from './incentives.ts';
+import { currentIncentive, incentiveAdvancedAt, inCountedHours, parseWindows } from './incentives.ts';
 import { clean, refused } from './parsed.ts';
 
 it('reads peak hours as people write them', () => {
@@ -23,7 +23,7 @@ it('counts peak hours in India time, from the start up to the end, also past mid
     { from: '23:00', to: '01:00' },
   ];
   const times = ['11:59', '12:00', '13:59', '14:00', '22:59', '23:00', '00:59', '01:00'];
-  expect(times.filter((time) => inPeakHours(windows, `2027-01-06T${time}:30+05:30`))).toEqual([
+  expect(times.filter((time) => inCountedHours(windows, `2027-01-06T${time}:30+05:30`))).toEqual([
     '12:00',
     '13:59',
     '23:00',
@@ -31,14 +31,36 @@ it('counts peak hours in India time, from the start up to the end, also past mid
   ]);
 });
 
+const now = Date.parse('2027-01-06T10:00:00Z');
+const far = {
+  startsAt: '2027-01-04T00:00:00Z',
+  endsAt: '2027-01-11T00:00:00Z',
+  windows: [],
+  target: 20,
+  progress: 12,
+  achievedAt: null,
+};
+const near = { ...far, target: 5, progress: 3 };
+const evening = { ...near, windows: [{ from: '19:00', to: '22:00' }] };
+const finished = { ...far, progress: 20, achievedAt: '2027-01-05T00:00:00Z' };
+
 it('shows the running incentive that is nearest its target, and a finished one only when alone', () => {
-  const now = Date.parse('2027-01-06T10:00:00Z');
-  const far = { startsAt: '2027-01-04T00:00:00Z', endsAt: '2027-01-11T00:00:00Z', target: 20, progress: 12 };
-  const near = { ...far, target: 5, progress: 3 };
-  const finished = { ...far, progress: 20 };
   const over = { ...far, progress: 19, endsAt: '2027-01-06T10:00:00Z' };
   const coming = { ...far, target: 1, progress: 0, startsAt: '2027-01-07T00:00:00Z' };
   expect(currentIncentive([finished, over, coming, far, near], now)).toBe(near);
   expect(currentIncentive([over, finished], now)).toBe(finished);
   expect(currentIncentive([over, coming], now)).toBeUndefined();
+});
+
+it('puts peak hours first only during them', () => {
+  expect(currentIncentive([evening, far], now)).toBe(far);
+  expect(currentIncentive([far, evening], Date.parse('2027-01-06T19:00:00+05:30'))).toBe(evening);
+  expect(currentIncentive([finished, evening], now)).toBe(evening);
+});
+
+it('sums up a delivery with the bonus that it earned, and never with a scheme that it did not advance', () => {
+  const justEarned = { ...finished, achievedAt: '2027-01-06T10:00:00Z' };
+  expect(incentiveAdvancedAt([near, finished, justEarned], now)).toBe(justEarned);
+  expect(incentiveAdvancedAt([evening, finished, far], now)).toBe(far);
+  expect(incentiveAdvancedAt([evening, finished], now)).toBeUndefined();
 });

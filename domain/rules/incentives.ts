@@ -36,7 +36,9 @@ export function parseWindows(text: string): Parsed<PeakWindow[]> {
   return clean(windows);
 }
 
-export function inPeakHours(windows: readonly PeakWindow[], at: Instant): boolean {
+/** A scheme with no windows counts all day. */
+export function inCountedHours(windows: readonly PeakWindow[], at: Instant): boolean {
+  if (windows.length === 0) return true;
   const time = indiaClock(at).toISOString().slice(11, 16);
   return windows.some(({ from, to }) => (from < to ? time >= from && time < to : time >= from || time < to));
 }
@@ -44,17 +46,34 @@ export function inPeakHours(windows: readonly PeakWindow[], at: Instant): boolea
 interface Standing {
   startsAt: string;
   endsAt: string;
+  windows: readonly PeakWindow[];
   target: number;
   progress: number;
+  achievedAt: string | null;
 }
 
-/** The running scheme with the fewest deliveries to go. A finished one shows only while no other is left. */
-export function currentIncentive<Scheme extends Standing>(
+/** Unfinished schemes first, of those the ones that count at this hour, then by the deliveries to go. */
+function runningAt<Scheme extends Standing>(schemes: readonly Scheme[], at: number): Scheme[] {
+  const toGo = ({ target, progress }: Standing) => target - progress;
+  const rank = (scheme: Standing) => (toGo(scheme) === 0 ? 2 : inCountedHours(scheme.windows, at) ? 0 : 1);
+  return schemes
+    .filter(({ startsAt, endsAt }) => Date.parse(startsAt) <= at && at < Date.parse(endsAt))
+    .sort((a, b) => rank(a) - rank(b) || toGo(a) - toGo(b));
+}
+
+export const currentIncentive = <Scheme extends Standing>(
   schemes: readonly Scheme[],
   now: number,
+): Scheme | undefined => runningAt(schemes, now)[0];
+
+/** A scheme that this delivery counted for, above all one whose bonus it earned. */
+export function incentiveAdvancedAt<Scheme extends Standing>(
+  schemes: readonly Scheme[],
+  deliveredAt: number,
 ): Scheme | undefined {
-  const toGo = ({ target, progress }: Standing) => target - progress || MAX_TARGET + 1;
-  return schemes
-    .filter(({ startsAt, endsAt }) => Date.parse(startsAt) <= now && now < Date.parse(endsAt))
-    .sort((a, b) => toGo(a) - toGo(b))[0];
+  const counted = runningAt(schemes, deliveredAt).filter(
+    ({ windows, achievedAt }) =>
+      inCountedHours(windows, deliveredAt) && (!achievedAt || Date.parse(achievedAt) >= deliveredAt),
+  );
+  return counted.find(({ achievedAt }) => achievedAt) ?? counted[0];
 }

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Point } from '@partner/domain/rules/geo';
 import type { Language } from '@partner/domain/rules/partners';
-import { north, PICKUP, type Rider, type Staff } from '../../backend/test/actors.ts';
+import { DROP, north, PICKUP, type Rider, type Staff } from '../../backend/test/actors.ts';
 import { button, goOnline, moveTo, newPhone, shown, WORDS, type PhoneOptions } from './app.ts';
 import { test as base } from './fixtures.ts';
 
@@ -49,6 +49,15 @@ class Courier {
     await moveTo(this.page, point);
     await this.sees(this.words.stop.here);
     await this.tap(this.words.action[stage]);
+  }
+
+  /** Takes a new order as far as the customer's door. */
+  async reachDoor() {
+    const order = await this.takeOrder();
+    await this.arrive('at_pickup', PICKUP);
+    await this.giveCode('picked_up', order.pickupCode);
+    await this.arrive('at_drop', DROP);
+    return order;
   }
 
   /** Into the open code sheet. */

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { inPeakHours } from '@partner/domain/rules/incentives';
+import { inCountedHours } from '@partner/domain/rules/incentives';
 import { and, eq, gt, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.ts';
 import { DomainEvents } from '../common/domain-events.ts';
@@ -27,7 +27,7 @@ export class IncentiveProgress {
       .from(incentives)
       .where(and(lte(incentives.startsAt, tappedAt), gt(incentives.endsAt, tappedAt)));
     for (const scheme of running) {
-      if (scheme.rule === 'peak_hours' && !inPeakHours(scheme.windows, tappedAt)) continue;
+      if (!inCountedHours(scheme.windows, tappedAt)) continue;
       const rows = await tx
         .insert(incentiveProgress)
         .values(partnerIds.map((partnerId) => ({ incentiveId: scheme.id, partnerId, progress: 1 })))

@@ -1,6 +1,6 @@
 import type { Page } from '@partner/domain/contract/fields';
 import type { Incentive } from '@partner/domain/contract/incentives';
-import { currentIncentive } from '@partner/domain/rules/incentives';
+import { currentIncentive, incentiveAdvancedAt } from '@partner/domain/rules/incentives';
 import { MINUTE } from '@partner/domain/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -8,21 +8,24 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useServerNow } from '@/hooks/useServerNow';
 import { IncentiveCard, IncentiveProgress } from './IncentiveCard';
 
-function LinkedCard({ incentive }: { incentive: Incentive }) {
-  const { navigate } = useNavigation();
-  return <IncentiveCard incentive={incentive} onPress={() => navigate('Incentives')} />;
-}
-
-export function CurrentIncentive({ compact }: { compact?: boolean }) {
+function useSchemes(): Incentive[] {
   const { api } = useServices();
-  const now = useServerNow(MINUTE);
   const { data } = useQuery({
     queryKey: ['/incentives', 'current'],
     queryFn: () => api.get<Page<Incentive>>('/incentives', { current: 'true' }),
   });
-  const current = currentIncentive(data?.items ?? [], now);
+  return data?.items ?? [];
+}
+
+export function CurrentIncentive() {
+  const { navigate } = useNavigation();
+  const current = currentIncentive(useSchemes(), useServerNow(MINUTE));
   if (!current) return null;
   // It may have started since it was loaded.
-  const incentive = { ...current, state: 'active' as const };
-  return compact ? <IncentiveProgress incentive={incentive} /> : <LinkedCard incentive={incentive} />;
+  return <IncentiveCard incentive={{ ...current, state: 'active' }} onPress={() => navigate('Incentives')} />;
+}
+
+export function AdvancedIncentive({ deliveredAt }: { deliveredAt: string }) {
+  const incentive = incentiveAdvancedAt(useSchemes(), Date.parse(deliveredAt));
+  return incentive && <IncentiveProgress incentive={incentive} />;
 }

@@ -2,7 +2,7 @@ import { formatRupees } from '@partner/domain/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CurrentIncentive } from '@/components/money/CurrentIncentive';
+import { AdvancedIncentive } from '@/components/money/CurrentIncentive';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
@@ -29,6 +29,8 @@ export function OutcomeDialog({ outcome: { order, lateSteps } }: { outcome: Outc
   const ending = isEnding(order.status) ? order.status : 'released';
   const delivered = ending === 'delivered';
   const mustReturn = order.returnState === 'due';
+  // The office did not know of a pickup made without signal.
+  const holdsGoods = mustReturn || (lateSteps.includes('picked_up') && !lateSteps.includes('delivered'));
 
   const done = () => {
     if (mustReturn) navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'ReturnRide' }] });
@@ -57,9 +59,9 @@ export function OutcomeDialog({ outcome: { order, lateSteps } }: { outcome: Outc
           </Text>
         )
       )}
-      {delivered && <CurrentIncentive compact />}
+      {order.timestamps.delivered && <AdvancedIncentive deliveredAt={order.timestamps.delivered} />}
       {!delivered && lateSteps.length > 0 && <Notice tone="moving" text={t('outcome.lateSteps')} />}
-      {mustReturn && <Notice icon="arrow-undo" text={t('outcome.takeBack', { seller: order.sellerName })} />}
+      {holdsGoods && <Notice icon="arrow-undo" text={t('outcome.takeBack', { seller: order.sellerName })} />}
     </Dialog>
   );
 }

@@ -108,7 +108,7 @@ export const delivery = {
     delivered: {
       title: "Enter the customer's code",
       label: "Customer's code",
-      where: 'Ask the customer for the OTP on their tracking page.',
+      where: 'Ask the customer for the delivery code on their tracking page.',
       confirm: 'Delivered',
       warning: 'Be sure of it before you hand over the goods. A wrong code holds up your pay.',
     },
