@@ -18,12 +18,13 @@ import { TrackingModule } from './tracking/tracking.module.ts';
     // First, because the first gateway's options make the socket server.
     RealtimeModule,
     AuthModule,
+    // Routes are tried in turn, so the busiest come early.
+    DutyModule,
+    TrackingModule,
     AccountsModule,
     DocumentsModule,
     SettingsModule,
-    DutyModule,
     DeskModule,
-    TrackingModule,
     EarningsModule,
     IncentivesModule,
     PayoutsModule,

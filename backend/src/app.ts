@@ -1,7 +1,7 @@
 import 'reflect-metadata';
 import { Module, type LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+import type { NestExpressApplication } from '@nestjs/platform-express';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import type { RequestHandler } from 'express';
 import { AppModule } from './app.module.ts';
@@ -13,6 +13,7 @@ import type { Config } from './config/config.ts';
 import type { Database } from './database/database.ts';
 import { DemoModule } from './demo/demo.module.ts';
 import { HealthController } from './health.controller.ts';
+import { ExpressHost } from './server/express-host.ts';
 
 @Module({ controllers: [HealthController] })
 class RootModule {}
@@ -33,7 +34,7 @@ export async function createApp(parts: {
   ];
   const app = await NestFactory.create<NestExpressApplication>(
     { module: RootModule, imports },
-    new ExpressAdapter(),
+    new ExpressHost(),
     {
       logger: logger ?? ['error', 'warn'],
       bodyParser: false,
