@@ -28,6 +28,17 @@ test('one bad ping of 12 fails nothing, and a resent batch is stored once, in or
   expect(idsOf(await trail())).toEqual(idsOf(batch.toSpliced(2, 1)));
 });
 
+test('a ping joins the order that it names, whether that is the one in hand or the one before', async () => {
+  const { rider, order: earlier, trail } = await onTheRoad();
+  await service.admin.act(earlier, 'cancel');
+  const current = await service.admin.createOrder();
+  await rider.carry(current, 'accepted');
+  const [old, fresh] = [earlier, current].map(({ id }) => rider.fix(PICKUP, MINUTE, { orderId: id }));
+  await rider.upload([old, fresh, rider.fix(PICKUP, MINUTE)]);
+  expect(idsOf(await trail())).toEqual([old.id]);
+  expect(idsOf((await service.admin.get(`/ops/orders/${current.id}/pings`)).items)).toEqual([fresh.id]);
+});
+
 test('100 m accuracy is kept; worse, missing or not positive is not', async () => {
   const rider = await service.rider();
   for (const [accuracyM, stored] of [
