@@ -39,6 +39,9 @@ export function only<Row>([row]: Row[]): Row {
 export abstract class Database {
   abstract readonly db: Db;
 
+  /** Whether the process stands still while a statement runs. */
+  abstract readonly blocking: boolean;
+
   abstract migrate(): Promise<void>;
 
   abstract close(): Promise<void>;

@@ -12,6 +12,7 @@ const RESTART_EVERY_MS = 5 * SECOND;
 /** PostgreSQL inside this process. After a crash it starts again and replays its log, as a server would. */
 export class EmbeddedDatabase extends Database {
   readonly db: Db;
+  readonly blocking = true;
   private restart: { at: number; done: Promise<void> } | null = null;
 
   private constructor(

@@ -44,6 +44,7 @@ export function createPool(url: string, max: number): pg.Pool {
 
 export class PostgresDatabase extends Database {
   readonly db: Db;
+  readonly blocking = false;
   private readonly pool: pg.Pool;
 
   constructor(readonly url: string) {

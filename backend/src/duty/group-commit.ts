@@ -22,6 +22,7 @@ export class GroupCommit<In, Out> {
     private readonly write: (inputs: In[]) => Promise<(Out | undefined)[]>,
     private readonly maxSize: number,
     private readonly sizeOf: (input: In) => number,
+    private readonly writeBlocks: boolean,
   ) {}
 
   add(input: In): Promise<Out | undefined> {
@@ -57,7 +58,8 @@ export class GroupCommit<In, Out> {
     if ((this.callersThatFill() ?? Infinity) < CALLERS_THAT_END_A_REST) return giveWay(longestMs);
     const until = this.last.endedAt + Math.min(longestMs, LONGEST_REST_MS);
     while (this.waiting.length < CALLERS_THAT_END_A_REST && performance.now() < until) await sleep(1);
-    // In a rush, callers are taken in for as long as each turn brings more.
+    if (!this.writeBlocks) return;
+    // Nobody is read during such a write, so callers are taken in first, for as long as each turn brings more.
     for (let seen = 0; this.waiting.length > seen && !this.callersThatFill(); await letRequestsArrive())
       seen = this.waiting.length;
   }

@@ -67,6 +67,7 @@ export class Pings {
       (heartbeats) => storePings(database.db, heartbeats, clock.now()),
       GROUP_ROWS,
       (heartbeat) => heartbeat.pings.length || 1,
+      database.blocking,
     );
     scheduler.every('prune-pings', HOUR, async () => {
       const { trailDays } = await readSettings(database.db);
