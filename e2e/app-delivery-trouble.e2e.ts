@@ -102,6 +102,26 @@ test('goods picked up without signal, for an order cancelled meanwhile, are to b
   await partner.regainSignal();
   await partner.sees(partner.words.outcome.lateSteps);
   await partner.sees('Take the goods back to Sample Grocery.');
+  await partner.tap('Show the way back');
+  await partner.sees(`Return 5 items · ${order.code}`);
+});
+
+test('goods handed over without signal, for an order cancelled meanwhile, are not asked back', async ({
+  courier,
+  town,
+}) => {
+  const partner = await courier();
+  const order = await partner.reachDoor();
+  await expect(partner.page.getByRole('listitem', { name: 'At drop: confirmed' })).toBeVisible();
+  await partner.loseSignal();
+  await town.admin.act(order, 'cancel');
+  await partner.saveCode('delivered', order.deliveryOtp);
+  await partner.regainSignal();
+  await partner.sees(partner.words.outcome.lateSteps);
+  await expect(partner.page.getByRole('dialog')).not.toContainText('Take the goods back');
+  await partner.tap('Done');
+  await partner.sees('Earned today');
+  await expect(button(partner.page, 'Show the way back')).toBeHidden();
 });
 
 test('an offer survives a restart, needs signal, and its order can be reported and handed back', async ({

@@ -113,7 +113,7 @@ export class Endings {
     );
     await this.records.log(tx, orderId, 'returned', {});
     // The way back is taken to be as long as the way out.
-    const proposedAmount = assignment.earned - order.basePay || null;
+    const proposedAmount = Math.max(assignment.earned - order.basePay, 0) || null;
     await this.records.flag(tx, assignment, { kind: 'return_ride', proposedAmount });
   }
 

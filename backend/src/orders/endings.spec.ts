@@ -125,6 +125,41 @@ test('steps queued for a cancelled order are refused, kept as evidence and ask f
   expect(await attention()).toMatchObject([{ kind: 'pay_review', proposedAmount: 5700 }]);
 });
 
+test.each([
+  { ended: 'accepted', action: 'cancel', late: ['at_pickup'], returnState: null },
+  { ended: 'accepted', action: 'cancel', late: ['at_pickup', 'picked_up'], returnState: 'due' },
+  { ended: 'at_pickup', action: 'cancel', late: ['picked_up', 'at_drop', 'delivered'], returnState: null },
+  { ended: 'at_pickup', action: 'release', late: ['picked_up'], returnState: null },
+  { ended: 'picked_up', action: 'cancel', late: ['at_drop'], returnState: 'due' },
+  { ended: 'picked_up', action: 'fail', late: ['at_drop', 'delivered'], returnState: null },
+])('after $action at $ended, late steps $late leave the return $returnState', async (told) => {
+  const { rider, order } = await rideAt(told.ended);
+  await service.admin.act(order, told.action);
+  for (const stage of told.late) await rider.step(order, stage);
+  const { lastOrder, returnOrder } = await rider.state();
+  expect(lastOrder.returnState).toBe(told.returnState);
+  expect(returnOrder?.id).toBe(told.returnState ? order.id : undefined);
+  expect((await service.nobody.get(slipOf(order))).returnState).toBe(told.returnState);
+});
+
+test('a late delivery calls off no return with a wrong code, and undoes none that the seller confirmed', async () => {
+  const { rider, order } = await rideAt('at_drop');
+  await service.admin.act(order, 'cancel');
+  await rider.step(order, 'delivered', { code: wrongCode(order.deliveryOtp) });
+  expect((await rider.get(`/orders/${order.id}`)).returnState).toBe('due');
+  await service.nobody.post(`${slipOf(order)}/return`);
+  await rider.step(order, 'delivered');
+  expect((await rider.get(`/orders/${order.id}`)).returnState).toBe('done');
+});
+
+test('the return of a late pickup goes to staff, with no negative amount proposed', async () => {
+  const { rider, order, attention } = await rideAt('at_pickup');
+  await service.admin.act(order, 'cancel');
+  await rider.step(order, 'picked_up');
+  await service.nobody.post(`${slipOf(order)}/return`);
+  expect((await attention()).find(({ kind }) => kind === 'return_ride').proposedAmount).toBeNull();
+});
+
 test('a pay review proposes only what late pings have not paid', async () => {
   const { rider, order, balance, attention } = await rideAt('picked_up');
   const queued = ride(rider, order, steady(10));

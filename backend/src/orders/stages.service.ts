@@ -187,6 +187,17 @@ export class Stages {
       kind: 'pay_review',
       proposedAmount: Math.max(worth - assignment.earned, 0) || null,
     });
+    if (codeMatched) await this.followGoods(tx, ride, stage);
     return { status: HttpStatus.CONFLICT, recordId };
+  }
+
+  /** A right code shows who has the goods, which staff could not know when they ended the order. */
+  private async followGoods(tx: Tx, ride: Ride, stage: Stage): Promise<void> {
+    const { outcome, returnState } = ride.assignment;
+    // The slip of a released order serves its next partner, so it cannot confirm this one's return.
+    if (outcome === 'released' || returnState === 'done') return;
+    await this.records.saveRide(tx, ride, {
+      assignment: { returnState: stage === 'picked_up' ? 'due' : null },
+    });
   }
 }

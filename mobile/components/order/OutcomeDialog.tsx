@@ -28,9 +28,10 @@ export function OutcomeDialog({ outcome: { order, lateSteps } }: { outcome: Outc
   const navigation = useNavigation();
   const ending = isEnding(order.status) ? order.status : 'released';
   const delivered = ending === 'delivered';
-  const mustReturn = order.returnState === 'due';
-  // The office did not know of a pickup made without signal.
-  const holdsGoods = mustReturn || (lateSteps.includes('picked_up') && !lateSteps.includes('delivered'));
+  const isDue = order.returnState === 'due';
+  // The office may not have heard yet of a pickup or a delivery made without signal.
+  const holdsGoods = (isDue || lateSteps.includes('picked_up')) && !lateSteps.includes('delivered');
+  const mustReturn = isDue && holdsGoods;
 
   const done = () => {
     if (mustReturn) navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'ReturnRide' }] });
