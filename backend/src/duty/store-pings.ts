@@ -55,7 +55,7 @@ export async function storePings(
     with sent as (
       select f.*, s.partner_id, s.replaced_at is not null as replaced, p.online, a.order_id as active_order,
         coalesce(t.order_id, case when f.tag = a.order_id or f.at >= a.accepted_at then a.order_id end) as order_id,
-        t.return_state is not null and f.at <= t.ended_at as late,
+        t.cut_short and f.at <= t.ended_at as late,
         (f.id is not null
           and (p.online or a.order_id is not null or f.at <= p.duty_ended_at or f.at <= t.ended_at)) is true as kept
       from json_to_recordset(${JSON.stringify(rows)}::text::json) f(
@@ -67,8 +67,8 @@ export async function storePings(
       ) a on true
       left join lateral (
         select * from (
-          select order_id, ended_at, return_state from assignments
-          where order_id = f.tag and partner_id = s.partner_id order by accepted_at desc limit 1
+          select order_id, ended_at, outcome <> 'delivered' and stage_times->'picked_up' is not null as cut_short
+          from assignments where order_id = f.tag and partner_id = s.partner_id order by accepted_at desc limit 1
         ) ended where nullif(f.tag, a.order_id) is not null limit 1
       ) t on true
       where s.replaced_at is null or s.replaced_at > ${graceStart}

@@ -160,15 +160,20 @@ test('the return of a late pickup goes to staff, with no negative amount propose
   expect((await attention()).find(({ kind }) => kind === 'return_ride').proposedAmount).toBeNull();
 });
 
-test('a pay review proposes only what late pings have not paid', async () => {
-  const { rider, order, balance, attention } = await rideAt('picked_up');
-  const queued = ride(rider, order, steady(10));
-  await service.admin.act(order, 'cancel');
-  await rider.step(order, 'at_drop');
-  await rider.upload(queued);
-  expect(await attention()).toMatchObject([{ kind: 'pay_review', proposedAmount: 5700 - (await balance()) }]);
-  expect(await balance()).toBe(3300);
-});
+test.each([[['at_drop']], [['at_drop', 'delivered']]])(
+  'after late steps %j, a pay review proposes only what late pings have not paid',
+  async (late) => {
+    const { rider, order, balance, attention } = await rideAt('picked_up');
+    const queued = ride(rider, order, steady(10));
+    await service.admin.act(order, 'cancel');
+    for (const stage of late) await rider.step(order, stage);
+    await rider.upload(queued);
+    expect(await attention()).toMatchObject([
+      { kind: 'pay_review', proposedAmount: 5700 - (await balance()) },
+    ]);
+    expect(await balance()).toBe(3300);
+  },
+);
 
 test('a handed-back order goes to another partner with a new pickup code, out of the first one’s sight', async () => {
   const { rider, order } = await rideAt('at_pickup');
